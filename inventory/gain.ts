@@ -1,0 +1,25 @@
+// What was gained or lost between a purchase price and a current value.
+import type { Money } from './figure';
+import { compareMoney, Exact, subtractMoney } from './money';
+
+export interface Gain {
+  /** Negative for a loss. */
+  amount: Money;
+  /** With one decimal; null when nothing was paid. */
+  percent: string | null;
+  direction: 'up' | 'down' | 'flat';
+}
+
+function percentOf(amount: Money, price: Money): string | null {
+  if (new Exact(price).isZero()) return null;
+  // Rounding before writing keeps the minus off a loss that rounds to nothing.
+  return Exact.mul(amount, 100).div(price).toDecimalPlaces(1).toFixed(1);
+}
+
+export function gainOf(price: Money | null, value: Money | null): Gain | null {
+  if (price === null || value === null) return null;
+  const amount = subtractMoney(value, price);
+  const order = compareMoney(value, price);
+  const direction = order === 0 ? 'flat' : order > 0 ? 'up' : 'down';
+  return { amount, percent: percentOf(amount, price), direction };
+}
