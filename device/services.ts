@@ -1,4 +1,5 @@
 // What the app needs from the device. Each entry point builds one `Services` and hands it in.
+import type { Task } from '../inventory/task';
 
 export type SqlValue = string | number | null;
 
@@ -19,19 +20,29 @@ export interface SettingsStore {
 export interface FileStore {
   /** An address that images, the archive and the share sheet can read. Never store it. */
   uri(path: string): string;
-  /** Moves a temporary file in, making folders as needed. */
+  /** Moves a temporary file in, and removes it if that fails. Every write makes its folders. */
   adopt(temporaryUri: string, path: string): Promise<void>;
-  copy(from: string, to: string): Promise<void>;
   move(from: string, to: string): Promise<void>;
   writeText(path: string, text: string): Promise<void>;
   readText(path: string): Promise<string>;
+  exists(path: string): Promise<boolean>;
   /** Null if there is no such file. The bytes do not pass through JavaScript on a phone. */
   fingerprint(path: string): Promise<{ size: number; md5: string } | null>;
-  /** The paths of all files under a folder, at any depth. */
-  list(folder: string): Promise<string[]>;
   /** Removes a file or a folder, if it is there. */
   remove(path: string): Promise<void>;
   freeBytes(): Promise<number | null>;
+}
+
+/** The short-lived files that the pickers, the camera and the image scaler make. */
+export interface TemporaryFiles {
+  size(uri: string): Promise<number>;
+  bytes(uri: string): Promise<Uint8Array>;
+  /** Fewer than `count` if the file is shorter. */
+  lastBytes(uri: string, count: number): Promise<Uint8Array>;
+  /** Whether the disk is too full for another photo. */
+  isDiskFull(): Promise<boolean>;
+  /** Never fails. */
+  remove(uri: string): Promise<void>;
 }
 
 export interface ImageScaler {
@@ -42,10 +53,13 @@ export interface ImageScaler {
   scale(uri: string, maxEdge: number): Promise<{ uri: string; width: number; height: number }>;
 }
 
+/** `folders`, `folder` and `path` are `FileStore` paths. A cancelled task throws `CancelledError`. */
 export interface Archive {
-  /** Packs a folder's contents. Both are `FileStore` paths. */
-  zip(folder: string, path: string): Promise<void>;
-  unzip(sourceUri: string, folder: string): Promise<void>;
+  /** Packs the contents of the folders side by side. A folder that is not there counts as empty. */
+  zip(folders: readonly string[], path: string, task: Task): Promise<void>;
+  /** The files in an archive, with their unpacked sizes. Throws if it is not a zip. */
+  entries(sourceUri: string): Promise<{ path: string; size: number }[]>;
+  unzip(sourceUri: string, folder: string, task: Task, only?: string[]): Promise<void>;
 }
 
 export interface PickedFile {
