@@ -34,7 +34,7 @@ export function storedFigure(
   return { ...fields, ...figureKeys(fields, category), ...own, categoryId: category.id };
 }
 
-function summaryOf(figure: StoredFigure): FigureSummary {
+export function summaryOf(figure: StoredFigure): FigureSummary {
   return omit(figure, 'type', 'purchaseDate', 'hasProtector', 'sellingUrl', 'notes', 'updatedAt');
 }
 

@@ -3,10 +3,17 @@
 import type { SqlDatabase, SqlValue } from '../../device/services';
 
 /** Columns are named after the record's fields. */
-export interface Table<Row> {
+export interface Table<Fields> {
   name: string;
-  columns: readonly (keyof Row & string)[];
+  columns: readonly (keyof Fields & string)[];
 }
+
+/** Booleans are stored as 0 or 1, and lists as JSON text. */
+export type Cell<Value> = Value extends boolean
+  ? number
+  : Value extends readonly unknown[]
+    ? string
+    : Value;
 
 /** Matches the members of a bound JSON array. */
 export const IN_LIST = 'IN (SELECT value FROM json_each(?))';
@@ -23,21 +30,20 @@ export async function selectEach<Value>(
   return JSON.parse(row?.json ?? '[]') as Value[];
 }
 
-export function selectRecords<Row>(
+export function selectRecords<Fields>(
   database: SqlDatabase,
-  { name, columns }: Table<Row>,
+  { name, columns }: Table<Fields>,
   clauses: string,
   values: SqlValue[],
-): Promise<Row[]> {
+): Promise<{ [Name in keyof Fields]: Cell<Fields[Name]> }[]> {
   const each = `json_object(${columns.map((column) => `'${column}', ${column}`).join()})`;
   return selectEach(database, each, `SELECT ${columns.join()} FROM ${name} ${clauses}`, values);
 }
 
-/** Booleans are stored as 0 or 1, and lists as JSON text. */
-export async function insertRecords<Row>(
+export async function insertRecords<Fields>(
   database: SqlDatabase,
-  { name, columns }: Table<Row>,
-  records: readonly Row[],
+  { name, columns }: Table<Fields>,
+  records: readonly Fields[],
   onConflict = '',
 ): Promise<void> {
   if (records.length === 0) return;
@@ -51,10 +57,10 @@ export async function insertRecords<Row>(
   );
 }
 
-export function upsertRecords<Row extends { id: string }>(
+export function upsertRecords<Fields extends { id: string }>(
   database: SqlDatabase,
-  table: Table<Row>,
-  records: readonly Row[],
+  table: Table<Fields>,
+  records: readonly Fields[],
 ): Promise<void> {
   const changes = table.columns
     .filter((column) => column !== 'id')

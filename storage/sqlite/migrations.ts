@@ -71,7 +71,7 @@ const createTables: Migration = async (database) => {
 };
 
 /** A database's `user_version` is the number of these that it has been through. */
-const MIGRATIONS: readonly Migration[] = [createTables];
+export const MIGRATIONS: readonly Migration[] = [createTables];
 
 export async function migrate(database: SqlDatabase, migrations = MIGRATIONS): Promise<void> {
   const [row] = await database.getAllAsync<{ user_version: number }>('PRAGMA user_version', []);

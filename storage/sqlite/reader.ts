@@ -1,17 +1,11 @@
 // The repository's reads, in SQL.
 import type { SqlDatabase, SqlValue } from '../../device/services';
-import type { Category, FigureSummary, Variant } from '../../inventory/figure';
+import type { FigureSummary, Variant } from '../../inventory/figure';
 import type { Page, Reader, StoredFigure } from '../repository';
 import type { Settings } from '../settings';
-import { IN_LIST, selectEach, selectRecords } from './json';
+import { type Cell, IN_LIST, selectEach, selectRecords } from './json';
 import { CATEGORIES, ITEMS, PHOTOS, SUMMARY_COLUMNS, VALUE_ENTRIES } from './tables';
 
-type Cell<Value> = Value extends boolean
-  ? number
-  : Value extends readonly unknown[]
-    ? string
-    : Value;
-type Row<Fields> = { [Name in keyof Fields]: Cell<Fields[Name]> };
 type SummaryCells<Names extends readonly (keyof FigureSummary)[]> = {
   [Index in keyof Names]: Cell<FigureSummary[Names[Index]]>;
 };
@@ -45,12 +39,7 @@ const pageValues = ({ after, limit }: Page) => [after?.createdAt ?? '', after?.i
 
 export function sqlReader(database: SqlDatabase): Reader {
   async function figuresWhere(condition: string, values: SqlValue[]): Promise<StoredFigure[]> {
-    const rows = await selectRecords<Row<StoredFigure>>(
-      database,
-      ITEMS,
-      `WHERE ${condition}`,
-      values,
-    );
+    const rows = await selectRecords(database, ITEMS, `WHERE ${condition}`, values);
     return rows.map((row) => ({
       ...row,
       variants: variantsFrom(row.variants),
@@ -61,7 +50,7 @@ export function sqlReader(database: SqlDatabase): Reader {
   return {
     async categories() {
       const order = 'ORDER BY sortOrder, id';
-      const rows = await selectRecords<Row<Category>>(database, CATEGORIES, order, []);
+      const rows = await selectRecords(database, CATEGORIES, order, []);
       return rows.map((row) => ({ ...row, isPreset: row.isPreset === 1 }));
     },
 
