@@ -1,0 +1,54 @@
+// A fixed list of words in several languages, looked up by folded text.
+import memoize from 'lodash/memoize';
+
+import { fold } from './fold';
+import { HAN, HANGUL } from './scripts';
+
+function scriptOf(text: string) {
+  if (HANGUL.test(text)) return 'hangul';
+  return HAN.test(text) ? 'han' : 'other';
+}
+
+export interface Glossary<Meaning> {
+  meaningOf: (folded: string) => Meaning | null;
+  /** The meanings of the entries that start with, or include, this text. */
+  search: (folded: string, how: 'startsWith' | 'includes') => Meaning[];
+}
+
+/** Entries are folded one script at a time, so an English word loads no Korean or Chinese tables. */
+export function createGlossary<Meaning>(
+  meanings: readonly Meaning[],
+  wordsFor: (meaning: Meaning) => string[],
+): Glossary<Meaning> {
+  const entriesIn = memoize((script: string) =>
+    meanings.flatMap((meaning) =>
+      wordsFor(meaning)
+        .filter((word) => scriptOf(word) === script)
+        .map((word) => ({ word: fold(word), meaning })),
+    ),
+  );
+  return {
+    meaningOf: (folded) =>
+      entriesIn(scriptOf(folded)).find(({ word }) => word === folded)?.meaning ?? null,
+    search(folded, how) {
+      const entries = entriesIn(scriptOf(folded)).filter(({ word }) => word[how](folded));
+      return [...new Set(entries.map(({ meaning }) => meaning))];
+    },
+  };
+}
+
+/** "Glow in the Dark" is the longest entry. */
+export const LONGEST_PHRASE = 4;
+
+/** The longest run of folded words, from `start` on, that has a meaning. */
+export function phraseAt<Meaning>(
+  words: readonly string[],
+  start: number,
+  meaningOf: (folded: string) => Meaning | null,
+): { meaning: Meaning; length: number } | null {
+  for (let length = Math.min(LONGEST_PHRASE, words.length - start); length > 0; length--) {
+    const meaning = meaningOf(words.slice(start, start + length).join(''));
+    if (meaning) return { meaning, length };
+  }
+  return null;
+}

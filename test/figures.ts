@@ -1,0 +1,50 @@
+// Small builders of figures for tests.
+import type { FigureFields, FigureSummary } from '../inventory/figure';
+import { PRESET_CATEGORIES, PRESET_ID } from '../inventory/presets';
+import { figureKeys } from '../inventory/search/keys';
+import { buildShelf, type Shelf } from '../inventory/shelf';
+
+const LISTED_FIELDS = {
+  name: 'Forest Ranger',
+  series: null,
+  itemNumber: null,
+  categoryId: PRESET_ID.OTHER,
+  condition: null,
+  size: null,
+  variants: [],
+  purchasePrice: null,
+  currentValue: null,
+};
+
+export function aFields(overrides: Partial<FigureFields> = {}): FigureFields {
+  return {
+    ...LISTED_FIELDS,
+    type: null,
+    purchaseDate: null,
+    hasProtector: false,
+    sellingUrl: null,
+    notes: null,
+    ...overrides,
+  };
+}
+
+let made = 0;
+
+/** Each is added a second after the one before. A custom category's id is also its name. */
+export function aSummary(overrides: Partial<FigureSummary> = {}): FigureSummary {
+  made++;
+  const fields = { ...LISTED_FIELDS, ...overrides };
+  const id = fields.categoryId;
+  const preset = PRESET_CATEGORIES.find((category) => category.id === id);
+  return {
+    id: `figure-${made}`,
+    createdAt: new Date(Date.UTC(2025, 0, 1, 0, 0, made)).toISOString(),
+    coverPath: null,
+    ...figureKeys(fields, preset ?? { id, name: id, isPreset: false, sortOrder: 0 }),
+    ...fields,
+  };
+}
+
+export function aShelf(...figures: Partial<FigureSummary>[]): Shelf {
+  return buildShelf(figures.map((figure) => aSummary(figure)));
+}
