@@ -52,7 +52,7 @@ export async function insertRecords<Fields>(
   // Without a WHERE, SQLite would read ON CONFLICT as part of a join.
   await database.runAsync(
     `INSERT INTO ${name} (${columns.join()})
-     SELECT ${cells} FROM json_each(?) WHERE true ${onConflict}`,
+     SELECT ${cells} FROM jsonb_each(?) WHERE true ${onConflict}`,
     [JSON.stringify(rows)],
   );
 }

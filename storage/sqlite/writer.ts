@@ -30,7 +30,7 @@ export function sqlWriter(database: SqlDatabase): Writer {
     refileFigures: (figures) =>
       run(
         `UPDATE items SET categoryId = change.value ->> 1, searchText = change.value ->> 2
-         FROM json_each(?) AS change WHERE items.id = change.value ->> 0`,
+         FROM jsonb_each(?) AS change WHERE items.id = change.value ->> 0`,
         JSON.stringify(figures.map((figure) => [figure.id, figure.categoryId, figure.searchText])),
       ),
 
