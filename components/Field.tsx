@@ -1,0 +1,29 @@
+// A form control with its label above and its error below.
+import type { ReactNode } from 'react';
+
+import { useColors } from '../hooks/useTheme';
+import { AppText } from './AppText';
+import { Stack } from './Stack';
+
+interface Props {
+  label: string;
+  error?: string | null;
+  children: ReactNode;
+}
+
+export function Field({ label, error, children }: Props) {
+  const colors = useColors();
+  return (
+    <Stack gap="xs">
+      <AppText variant="label" muted>
+        {label}
+      </AppText>
+      {children}
+      {!!error && (
+        <AppText variant="label" role="alert" aria-live="polite" color={colors.red.accent}>
+          {error}
+        </AppText>
+      )}
+    </Stack>
+  );
+}
