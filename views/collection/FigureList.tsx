@@ -1,0 +1,68 @@
+// The scrolling list of matches, which goes back to its top whenever the question changes.
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, useCallback, useLayoutEffect, useRef } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { FigureRow } from '../../components/FigureRow';
+import { useSettings } from '../../hooks/useSettings';
+import { themedStyles } from '../../hooks/useTheme';
+import type { FigureSummary } from '../../inventory/figure';
+import type { Filters } from '../../inventory/search/filters';
+
+const ADD_BUTTON_ROOM = 84;
+const FREE_POSITION = { disabled: true };
+
+interface Props {
+  figures: readonly FigureSummary[];
+  query: string;
+  filters: Filters;
+  selectedId?: string;
+  header: ReactElement;
+  empty: ReactElement;
+  onOpen: (id: string) => void;
+}
+
+export function FigureList({ figures, query, filters, selectedId, header, empty, onOpen }: Props) {
+  const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
+  const { sort } = useSettings().settings;
+  const list = useRef<FlashListRef<FigureSummary>>(null);
+
+  useLayoutEffect(() => {
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [query, filters, sort]);
+
+  const renderItem = useCallback(
+    ({ item }: { item: FigureSummary }) => (
+      <FigureRow
+        testID="figure-row"
+        figure={item}
+        query={query}
+        selected={item.id === selectedId}
+        onOpen={onOpen}
+      />
+    ),
+    [query, selectedId, onOpen],
+  );
+
+  return (
+    <View style={styles.sheet}>
+      <FlashList
+        ref={list}
+        data={figures}
+        renderItem={renderItem}
+        ListHeaderComponent={header}
+        ListEmptyComponent={empty}
+        maintainVisibleContentPosition={FREE_POSITION}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={{ paddingBottom: bottom + ADD_BUTTON_ROOM }}
+      />
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  sheet: { flex: 1, backgroundColor: colors.surface },
+}));

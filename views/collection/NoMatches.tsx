@@ -1,0 +1,41 @@
+// Says that nothing matches, and offers the figures that come closest.
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { FigureRow } from '../../components/FigureRow';
+import { Row } from '../../components/Stack';
+import { SPACE } from '../../constants/layout';
+import type { FigureSummary } from '../../inventory/figure';
+
+interface Props {
+  closest: readonly FigureSummary[];
+  onClear: () => void;
+  onOpen: (id: string) => void;
+}
+
+export function NoMatches({ closest, onClear, onOpen }: Props) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <Row spread wrap style={styles.line}>
+        <AppText variant="heading" role="heading" style={styles.verdict}>
+          {t('collection.nothing')}
+        </AppText>
+        <Button label={t('collection.clearFilters')} onPress={onClear} />
+      </Row>
+      <AppText variant={closest.length > 0 ? 'label' : 'small'} muted style={styles.line}>
+        {t(closest.length > 0 ? 'collection.closest' : 'collection.nothingHint')}
+      </AppText>
+      {closest.map((figure, place) => (
+        <FigureRow key={place} testID="closest-row" figure={figure} onOpen={onOpen} />
+      ))}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { paddingHorizontal: SPACE.lg, paddingTop: SPACE.sm },
+  verdict: { fontSize: 18, lineHeight: 24 },
+});
