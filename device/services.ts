@@ -55,7 +55,7 @@ export interface ImageScaler {
 
 /** `folders`, `folder` and `path` are `FileStore` paths. A cancelled task throws `CancelledError`. */
 export interface Archive {
-  /** Packs the contents of the folders side by side. A folder that is not there counts as empty. */
+  /** Packs the contents of the folders side by side. Each must exist. */
   zip(folders: readonly string[], path: string, task: Task): Promise<void>;
   /** The files in an archive, with their unpacked sizes. Throws if it is not a zip. */
   entries(sourceUri: string): Promise<{ path: string; size: number }[]>;
