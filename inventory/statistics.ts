@@ -12,7 +12,8 @@ import {
 } from './figure';
 import { type Gain, gainOf } from './gain';
 import { compareMoney, RunningTotal, sumMoney } from './money';
-import { checkpoint, type Task } from './task';
+import { inSteps } from './steps';
+import type { Task } from './task';
 
 export interface Tally {
   count: number;
@@ -33,7 +34,6 @@ export interface Statistics {
 }
 
 const TOP_COUNT = 10;
-const FIGURES_PER_STEP = 1000;
 
 class Sums {
   count = 0;
@@ -90,15 +90,12 @@ export async function collectionStatistics(
   const categories = new Map<string, number>();
   const top: FigureSummary[] = [];
 
-  for (let start = 0; start < figures.length; start += FIGURES_PER_STEP) {
-    await checkpoint(task, start / figures.length);
-    figures.slice(start, start + FIGURES_PER_STEP).forEach((figure) => {
-      sizes.get(figure.size)?.add(figure);
-      increment(conditions, figure.condition);
-      increment(categories, figure.categoryId);
-      rank(top, figure);
-    });
-  }
+  await inSteps(figures, task, (figure) => {
+    sizes.get(figure.size)?.add(figure);
+    increment(conditions, figure.condition);
+    increment(categories, figure.categoryId);
+    rank(top, figure);
+  });
 
   const bars = <Key>(counts: Map<Key, number>) =>
     [...counts].map(([key, count]) => ({ key, count }));

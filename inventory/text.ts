@@ -9,16 +9,23 @@ export const LIMITS = {
   caption: 80,
 };
 
-const PLAIN_ASCII = /^[ -~\t\r\n]*$/;
-const ONLY_INVISIBLE = /^[\s\p{Cc}\p{Cf}\p{Default_Ignorable_Code_Point}\u2800]*$/u;
+const NOT_PLAIN = /[^ -~\t\n]/;
+const CONTROL = /(?![\t\n])\p{Cc}/gu;
+const VISIBLE = /[^\s\p{Cf}\p{Default_Ignorable_Code_Point}\u2800]/u;
 const SURROGATE_PAIR = /[\ud800-\udbff][\udc00-\udfff]/g;
 
-/** Composed (NFC) and trimmed. Text that would show as nothing becomes empty. */
+/**
+ * Composed (NFC), trimmed, and rid of what pasting brings along unseen: Windows line ends,
+ * no-break spaces and control characters. Text that would show as nothing becomes empty.
+ */
 export function cleanText(text: string): string {
-  const trimmed = text.trim();
   // On Android `normalize` calls into Java, even for ASCII.
-  if (PLAIN_ASCII.test(trimmed)) return trimmed;
-  return ONLY_INVISIBLE.test(trimmed) ? '' : trimmed.normalize('NFC');
+  if (!NOT_PLAIN.test(text)) return text.trim();
+  const tidy = text
+    .replace(/\r\n?/g, '\n')
+    .replace(/\u00a0/g, ' ')
+    .replace(CONTROL, '');
+  return VISIBLE.test(tidy) ? tidy.normalize('NFC').trim() : '';
 }
 
 /** The number of code points once cleaned, which is what `LIMITS` counts. */
