@@ -28,12 +28,10 @@ function plot(points: readonly Point[], width: number, height: number) {
   const [first, last] = [points[0]!, points.at(-1)!];
   const [low, high] = [minBy(points, amount)!, maxBy(points, amount)!];
   const along = (at: number, from: number, to: number, length: number) =>
-    Math.round(
-      from === to ? length / 2 : INSET + ((at - from) / (to - from)) * (length - 2 * INSET),
-    );
+    from === to ? length / 2 : INSET + ((at - from) / (to - from)) * (length - 2 * INSET);
   const x = (point: Point) => along(point.time, first.time, last.time, width);
   const y = (point: Point) => along(amount(point), amount(high), amount(low), height);
-  const line = `M${points.map((point) => `${x(point)} ${y(point)}`).join('L')}`;
+  const line = `M${points.map((point) => `${x(point).toFixed(1)} ${y(point).toFixed(1)}`).join('L')}`;
   return { first, last, low, high, x, y, line, fell: amount(last) < amount(first) };
 }
 
@@ -71,7 +69,7 @@ export function LineChart({ points, height }: { points: readonly Point[]; height
         high: format.money(high.value),
       })}
     >
-      <AppText variant="label" numeric testID="chart-reading">
+      <AppText variant="label" muted numeric testID="chart-reading">
         {describe(shown)}
       </AppText>
       <View style={styles.body}>

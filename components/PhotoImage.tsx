@@ -20,11 +20,13 @@ export function PhotoImage({ path, small, ...rest }: Props) {
       source={uri}
       recyclingKey={uri}
       cachePolicy="memory"
-      style={styles.fill}
+      style={[styles.fill, !!rest.blurRadius && styles.spill]}
     />
   );
 }
 
 const styles = StyleSheet.create({
   fill: { position: 'absolute', inset: 0, pointerEvents: 'none' },
+  // A blur fades at its edges, so they are pushed out of the frame.
+  spill: { inset: -64 },
 });

@@ -46,5 +46,5 @@ export const FilterChips = memo(function FilterChips({ filters, onOpen }: Props)
 
 const styles = StyleSheet.create({
   strip: { flexGrow: 0, flexShrink: 0 },
-  chips: { gap: 5, paddingHorizontal: SPACE.lg, paddingVertical: SPACE.xs },
+  chips: { gap: SPACE.xs, paddingHorizontal: SPACE.lg, paddingVertical: SPACE.xs },
 });

@@ -47,7 +47,7 @@ export function DuplicateBanner({ control, id, onOpen }: Props) {
       hue="amber"
       icon="copy"
       title={t('duplicate.title')}
-      text={`${t(`duplicate.reason.${best.reason}`)} ${sizes}`.trim()}
+      text={`${t(`duplicate.reason.${best.reason}`)}\n${sizes}`.trim()}
     >
       <ShowMore onTint entries={warning.matches} first={1}>
         {({ figure, reason }, place) => (

@@ -45,7 +45,7 @@ export function FigureView({ id, changes, onOpen, onBack }: Props) {
   }
 
   const { figure, photos, history } = read.data;
-  const height = Math.min(Math.round(width * 0.7), TALLEST_PICTURE);
+  const height = Math.min(Math.round(width * 0.75), TALLEST_PICTURE);
   const title = (
     <Stack grow={wide}>
       <AppText variant="title" role="heading" selectable>
@@ -76,7 +76,7 @@ export function FigureView({ id, changes, onOpen, onBack }: Props) {
             height={height}
           />
         ) : (
-          <Portrait figure={figure} width={width} height={height * 0.8} />
+          <Portrait figure={figure} width={width} height={height * 0.75} />
         )}
         {!wide && title}
         <Columns

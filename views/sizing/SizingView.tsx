@@ -1,7 +1,7 @@
 // Walks through the figures that have no size, setting each with one tap, with skip and undo.
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Announced } from '../../components/Announced';
 import { AppText } from '../../components/AppText';
@@ -28,6 +28,7 @@ export function SizingView({ onDone }: { onDone: () => void }) {
   const shelf = useShelf();
   const setSize = useSetSize();
   const action = useAction();
+  const pictureSide = Math.round(useWindowDimensions().height / 4.5);
   const [queue] = useState(() => shelf.figures.filter((figure) => !figure.size));
   /** One for each figure passed so far; null is a skip. */
   const [answers, setAnswers] = useState<(Size | null)[]>([]);
@@ -92,7 +93,7 @@ export function SizingView({ onDone }: { onDone: () => void }) {
             </Row>
             <ProgressBar label={position} fraction={answers.length / queue.length} />
             <Announced text={figure.name} style={styles.figure}>
-              <Thumbnail figure={figure} side={128} />
+              <Thumbnail figure={figure} side={pictureSide} />
               <AppText variant="title" centered testID="sizing-name">
                 {figure.name}
               </AppText>
