@@ -1,4 +1,4 @@
-// Draws the icons and splash pictures in assets/ from the app's motif: `npm run icons`.
+// Draws the icons and splash pictures from the app's motif: `npm run icons`.
 import { chromium } from '@playwright/test';
 import { orange, orangeDark } from '@radix-ui/colors';
 
@@ -74,26 +74,28 @@ const PICTURES: Record<
   string,
   { colours: Colours; span: number; ground?: Shade; pixels?: number }
 > = {
-  icon: { colours: ON_ORANGE, span: 164, ground: GROUND },
-  'icon-dark': { colours: DARK, span: 164 },
-  'icon-tinted': { colours: GREYS, span: 164, ground: flat('#000') },
+  'assets/icon.png': { colours: ON_ORANGE, span: 164, ground: GROUND },
+  'assets/icon-dark.png': { colours: DARK, span: 164 },
+  'assets/icon-tinted.png': { colours: GREYS, span: 164, ground: flat('#000') },
   // A launcher may crop these to a circle 66/108 as wide, and the splash to one as wide as itself.
-  'icon-foreground': { colours: ON_ORANGE, span: 276 },
-  'icon-monochrome': { colours: ONE_COLOUR, span: 276 },
-  splash: { colours: LIGHT, span: 172, pixels: 768 },
-  'splash-dark': { colours: DARK, span: 172, pixels: 768 },
+  'assets/icon-foreground.png': { colours: ON_ORANGE, span: 276 },
+  'assets/icon-monochrome.png': { colours: ONE_COLOUR, span: 276 },
+  'assets/splash.png': { colours: LIGHT, span: 172, pixels: 768 },
+  'assets/splash-dark.png': { colours: DARK, span: 172, pixels: 768 },
+  // Browsers ask for this name, and accept a PNG under it.
+  'dev/public/favicon.ico': { colours: ON_ORANGE, span: 148, ground: GROUND, pixels: 64 },
 };
 
 async function drawAll(): Promise<void> {
   const browser = await chromium.launch({ executablePath: chromiumPath() });
   const page = await browser.newPage();
-  for (const [name, { colours, span, ground, pixels = 1024 }] of Object.entries(PICTURES)) {
+  for (const [path, { colours, span, ground, pixels = 1024 }] of Object.entries(PICTURES)) {
     await page.setViewportSize({ width: pixels, height: pixels });
     await page.setContent(`<svg viewBox="0 0 ${span} ${span}" style="position: fixed; inset: 0">
       ${ground ? painted('rect', 'width="100%" height="100%"', ground) : ''}
       <g transform="translate(${span / 2} ${span / 2 - CENTRE_Y})">${scene(colours)}</g>
     </svg>`);
-    await page.screenshot({ path: `assets/${name}.png`, omitBackground: true });
+    await page.screenshot({ path, type: 'png', omitBackground: true });
   }
   await browser.close();
 }
