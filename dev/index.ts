@@ -19,6 +19,8 @@ declare global {
       /** The paths of all the files in the app's storage. */
       files(): Promise<string[]>;
       setDiskFull(full: boolean): void;
+      /** Runs SQL on the app's own connection, so that a test can make the database really fail. */
+      sql(statements: string): Promise<void>;
     };
   }
 }
@@ -41,6 +43,7 @@ window.figshelf = {
   load: (records) => whileUnmounted(() => fillCollection(services, store, records)),
   files: () => store.paths(''),
   setDiskFull,
+  sql: async (statements) => (await services.openDatabase()).execAsync(statements),
 };
 
 registerRootComponent(Stage);
