@@ -9,7 +9,7 @@ import type { Category, Money, ValueEntry } from '../inventory/figure';
 import { PRESET_CATEGORIES, PRESET_ID } from '../inventory/presets';
 import type { FigureRecord } from './records';
 
-const DAY_MS = 86_400_000;
+const YEAR_MS = 365 * 24 * 60 * 60 * 1000;
 
 /** A wavering climb or fall from the price to the value. `place`, 0 to 1, staggers the start. */
 function inventHistory(
@@ -20,7 +20,8 @@ function inventHistory(
   now: number,
 ) {
   const bought = record.purchaseDate ? dayjs(record.purchaseDate).valueOf() : 0;
-  const start = Math.min(now, Math.max(bought, now - (365 - 330 * place) * DAY_MS));
+  const isRecent = bought <= now && bought >= now - YEAR_MS;
+  const start = isRecent ? bought : now - (1 - 0.9 * place) * YEAR_MS;
   const span = (now - start) * (0.9 + 0.1 * ((place * 37) % 1));
   const last = Number(value);
   const first = Number(record.purchasePrice ?? 0) || last * 0.6;
@@ -34,7 +35,7 @@ function inventHistory(
   });
 }
 
-/** Figures count as added in the order given, or when their history starts. */
+/** Figures count as added just now, in the order given. */
 export function rowsOf(
   records: readonly FigureRecord[],
   services: Pick<Services, 'newId' | 'now'>,
@@ -83,7 +84,7 @@ export function rowsOf(
       hasProtector: record.hasProtector ?? false,
       sellingUrl: record.sellingUrl ?? null,
       notes: record.notes ?? null,
-      createdAt: entries[0]?.recordedAt ?? addedAt,
+      createdAt: addedAt,
       updatedAt: addedAt,
     };
   });

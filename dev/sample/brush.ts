@@ -1,9 +1,10 @@
 // The few strokes that the sample's pictures are made of.
+import type { FONTS } from '../../constants/typography';
 
 export type Brush = CanvasRenderingContext2D;
 type Paint = string | CanvasGradient;
 
-export const FONT = 'BoxLettering';
+const FONT: keyof typeof FONTS = 'Inter_700Bold';
 
 export function shape(brush: Brush, paint: Paint, svgPath: string): void {
   brush.fillStyle = paint;

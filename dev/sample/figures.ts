@@ -38,17 +38,17 @@ const listing = (slug: string) => `https://market.example/listing/${slug}`;
 /** In the order in which they were bought. */
 // prettier-ignore
 const ROWS: Row[] = [
-  ['Forest Ranger', 'Trail Heroes', '42', 'STANDARD', 'GOOD', '15.00', '40.00', { notes: 'The one that started it all. Small crease on the top flap.' }],
   ['Forest Ranger', 'Trail Heroes', '42', 'JUMBO', 'MINT', '45.00', '120.00', { photos: 3, history: 8, hasProtector: true, sellingUrl: listing('forest-ranger-jumbo'), notes: 'Spring convention, hall B. The receipt is in the blue folder.' }],
   ['Captain Comet', 'Star Patrol', '118', 'STANDARD', 'NEAR_MINT', '12.99', '85.00', { photos: 3, history: 7, variants: ['CHASE'], hasProtector: true, notes: 'Found at the back of a supermarket shelf, at the normal price.' }],
   ['Moss Golem', 'Deep Dungeon', '7', 'SUPER_SIZED', 'MINT', '24.99', '64.50', { photos: 3, variants: ['GLOW'], hasProtector: true }],
+  ['Chef Éclair', 'Bake Brigade', 'SE-07', 'STANDARD', 'GOOD', '18.00', '32.00', { photos: 3, sellingUrl: 'https://swap.example/chef-eclair' }],
   ['Tin Drummer', 'Clockwork Band', '203', 'STANDARD', 'FAIR', '22.00', '19.00', { photos: 2, variants: ['CHROME'], notes: 'Window is scratched. Would swap for a better box.' }],
   ['Night Owl', 'Trail Heroes', '44', 'SUPER_SIZED', 'NEAR_MINT', '19.99', '28.00', { photos: 2 }],
   ['River Guide', 'Trail Heroes', '43', 'STANDARD', 'MINT', '12.99', '16.50'],
-  ['Chef Éclair', 'Bake Brigade', 'SE-07', 'STANDARD', 'GOOD', '18.00', '32.00', { photos: 3, sellingUrl: 'https://swap.example/chef-eclair' }],
   ['Paper Fox', 'Folded Tales', '12', 'STANDARD', 'MINT', '11.99', '14.00', { photos: 1 }],
   ['Dune Ranger', 'Star Patrol', '421', 'STANDARD', 'MINT', '12.99', '11.00'],
   ['Forest Ranger', 'Trail Heroes', '42', 'STANDARD', 'MINT', '20.00', '55.00', { photos: 2, variants: ['FLOCKED'], hasProtector: true }],
+  ['Forest Ranger', 'Trail Heroes', '42', 'STANDARD', 'GOOD', '15.00', '40.00', { notes: 'Small crease on the top flap.' }],
   ['Lantern Thief', 'Deep Dungeon', '3', 'STANDARD', 'NEAR_MINT', '11.99', '21.00'],
   ['숲지기', '트레일 히어로즈', '52', 'JUMBO', 'MINT', '42.00', '58.00', { photos: 2, notes: '서울 여행에서 산 한정판.' }],
   ['숲지기', '트레일 히어로즈', '52', 'STANDARD', 'GOOD', '14.00', '26.00', { variants: ['CHASE'] }],
@@ -139,5 +139,6 @@ export function sampleRecords(today: Date): FigureRecord[] {
       ...extras,
     };
   });
-  return [...bought, LONG_WINDED, { name: 'Mystery Astronaut' }];
+  // The list opens on the last added, and those should have pictures and long histories.
+  return [{ name: 'Mystery Astronaut' }, LONG_WINDED, ...bought.reverse()];
 }

@@ -1,10 +1,10 @@
 // Draws a figure's photos on a canvas: out of its box, and the box from the front and the back.
-import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import { loadAsync } from 'expo-font';
 
+import { FONTS } from '../../constants/typography';
 import type { FigureRecord } from '../records';
 import { drawCharacter, type Look, lookOf } from './character';
-import { block, type Brush, disc, fade, FONT, polygon, write } from './brush';
+import { block, type Brush, disc, fade, polygon, write } from './brush';
 
 export const PICTURE = { width: 1440, height: 1080 };
 const THUMBNAIL_WIDTH = 256;
@@ -111,7 +111,7 @@ async function render(subject: FigureRecord, view: View, width: number): Promise
 }
 
 export async function drawPicture(subject: FigureRecord, view: View) {
-  await loadAsync(FONT, Inter_700Bold);
+  await loadAsync(FONTS);
   return {
     full: await render(subject, view, PICTURE.width),
     thumbnail: await render(subject, view, THUMBNAIL_WIDTH),
