@@ -10,10 +10,14 @@ export interface Gain {
   direction: 'up' | 'down' | 'flat';
 }
 
+const HUNDREDTH = new Exact('0.01');
+
 function percentOf(amount: Money, price: Money): string | null {
-  if (new Exact(price).isZero()) return null;
+  if (price === '0.00') return null;
+  // The second decimal settles the rounding, and long division is most of an export's time.
+  const hundredths = Exact.mul(amount, 10_000).divToInt(price);
   // Rounding before writing keeps the minus off a loss that rounds to nothing.
-  return Exact.mul(amount, 100).div(price).toDecimalPlaces(1).toFixed(1);
+  return hundredths.mul(HUNDREDTH).toDecimalPlaces(1).toFixed(1);
 }
 
 export function gainOf(price: Money | null, value: Money | null): Gain | null {

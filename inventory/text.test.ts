@@ -11,6 +11,7 @@ test.each([
   ['Dent\r\nTop left', 'Dent\nTop left'],
   ['👨‍🔬', '👨‍🔬'],
   ['４２', '４２'],
+  ['\x1b[32mFox\x1b[0m', 'Fox'],
 ])('%j is stored as %j', (typed, stored) => {
   expect(cleanText(typed)).toBe(stored);
 });

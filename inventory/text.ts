@@ -10,7 +10,7 @@ export const LIMITS = {
 };
 
 const NOT_PLAIN = /[^ -~\t\n]/;
-const CONTROL = /(?![\t\n])\p{Cc}/gu;
+const CONTROL = /\x1b\[[\d;]*m|(?![\t\n])\p{Cc}/gu;
 const VISIBLE = /[^\s\p{Cf}\p{Default_Ignorable_Code_Point}\u2800]/u;
 const SURROGATE_PAIR = /[\ud800-\udbff][\udc00-\udfff]/g;
 

@@ -33,7 +33,7 @@ const CODES =
   'PLN|CZK|HUF|MXN|BRL|ZAR';
 const DOLLARS = 'US|CA?|AU?|NZ|HK|NT|SG?|MX|R';
 const CURRENCY = `(?:(?:${DOLLARS}|${CODES}) ?)?\\$|(?!¢)\\p{Sc}|${CODES}|RM|kr\\.?|zł|Kč|[원元円]`;
-const PRICED = new RegExp(`^(-?)(${CURRENCY})? *(.*?) *([만万萬천千]?) *(${CURRENCY})?$`, 'isu');
+const PRICED = new RegExp(`^(-?)(${CURRENCY})? ?(.*?) ?([만万萬천千]?) ?(${CURRENCY})?$`, 'isu');
 const UNIT_SIZES: Record<string, number> = { 만: 1e4, 万: 1e4, 萬: 1e4, 천: 1e3, 千: 1e3 };
 
 const BARE = /^[\d.,]+$/;
@@ -49,7 +49,9 @@ interface Amount {
 
 function takeApart(text: string): Amount {
   if (BARE.test(text)) return { number: text, currency: '', unit: '' };
-  const signed = plainNumerals(text).replace(/^\((.*)\)$/, '-$1');
+  const signed = plainNumerals(text)
+    .replace(/ +/g, ' ')
+    .replace(/^\((.*)\)$/, '-$1');
   const [, minus = '', before = '', digits = '', unit = '', after = ''] = PRICED.exec(signed) ?? [];
   const currency = (before + after).toUpperCase().replace(/ /g, '');
   const number = minus + digits.replace(/[.,]-+$/, '');

@@ -1,12 +1,19 @@
 // Gives each column a reader that puts its cells into a row's draft. A reader works out each
 // distinct cell once, since most columns repeat a few values.
 import { categoryNameProblem, findCategory } from '../categories';
-import { type Category, type FigureFields, type PlainDate, VARIANTS } from '../figure';
+import {
+  type Category,
+  type Condition,
+  type FigureFields,
+  type PlainDate,
+  VARIANTS,
+} from '../figure';
 import { fieldsSchema } from '../schema';
 import { titleKey } from '../search/keys';
 import { amountReader } from './amounts';
 import {
   isChecklist,
+  isNotOwned,
   isOwned,
   meansUnknown,
   readCondition,
@@ -97,9 +104,11 @@ function categoryReader(column: Column, categories: readonly Category[]): CellRe
   });
 }
 
-/** `42.0` is what a program makes of 42. A number that an export protected stays as it is. */
-const withoutZeroDecimals = (text: string, cell: string) =>
-  /^\s*(\d+)[.,]00?\s*$/.exec(cell)?.[1] ?? text;
+/** `42.0` and `4.2E+01` are what programs make of 42. An export's `'42.0` stays as it is. */
+function itemNumberIn(text: string, cell: string): string {
+  if (!/^(\d{1,6}[.,]00?|\d([.,]\d+)?E\+0[0-5])$/i.test(cell.trim())) return text;
+  return String(Number(text.replace(',', '.')));
+}
 
 const linkIn = (text: string) => /^=HYPERLINK\("([^"]*)"/i.exec(text)?.[1] ?? text;
 
@@ -120,13 +129,20 @@ export function cellReader(
     case 'series':
       return field(role, (text) => checked(shape[role], text));
     case 'itemNumber':
-      return field(role, (text, cell) => checked(shape[role], withoutZeroDecimals(text, cell)));
+      return field(role, (text, cell) => checked(shape[role], itemNumberIn(text, cell)));
     case 'sellingUrl':
       return field(role, (text) => checked(shape[role], linkIn(text)));
     case 'categoryId':
       return categoryReader(column, categories);
-    case 'condition':
-      return field(role, readCondition);
+    case 'condition': {
+      // People write Sold over a figure's condition, and `상태` means both.
+      const read = (text: string): Reading<Condition | 'gone'> =>
+        isNotOwned(text) ? { value: 'gone' } : readCondition(text);
+      return reader(column, unlessUnknown(read), (draft, condition) => {
+        if (condition === 'gone') draft.owned = false;
+        else draft.fields.condition = condition;
+      });
+    }
     case 'type':
       return field(role, readType);
     case 'size':

@@ -26,7 +26,7 @@ export const isOwned = anyOf(
     'purchased, 보유, 보유 중, 소장, 소장 중, 拥有, 已拥有, 已有, 持有, 已入, 已入手, 已购, 已收藏',
 );
 const isOnOffer = anyOf('for sale, for trade, selling, listed, 판매 중, 在售, 出售中, 待售');
-const isNotOwned = anyOf(
+export const isNotOwned = anyOf(
   `${NOT_OWNED_TITLES}, wish, wishlisted, want list, want to buy, to buy, need, needed, iso, ` +
     'looking for, not owned, not mine, not mine anymore, no longer owned, previously owned, ' +
     'traded away, gave away, given away, returned, gone, 판매됨, 판매함, 팔림, 미보유, 처분, 양도, ' +

@@ -4,6 +4,7 @@ import orderBy from 'lodash/orderBy';
 import sumBy from 'lodash/sumBy';
 import Papa from 'papaparse';
 
+import { mendQuotes } from './quotes';
 import { titleMeanings } from './titles';
 
 export interface Layout {
@@ -19,8 +20,12 @@ const SAMPLE_ROWS = 50;
 
 const filledCount = (row: string[]) => row.filter((cell) => cell.trim()).length;
 
+const hasNumber = (row: string[]) => row.some((cell) => /\d/.test(cell) && !/\p{L}/u.test(cell));
+
+/** A figure's own cells can read as titles (`Pop`, `Sold`), so a row with a number needs more. */
 function knownTitleCount(row: string[]): number {
-  return new Set(row.flatMap((cell) => titleMeanings(cell.trim())[0]?.role ?? [])).size;
+  const { size } = new Set(row.flatMap((cell) => titleMeanings(cell.trim())[0]?.role ?? []));
+  return hasNumber(row) && size < 3 && !hasNameLabel(row) ? 0 : size;
 }
 
 function hasNameLabel(row: string[]): boolean {
@@ -34,13 +39,13 @@ function findTitles(rows: string[][]): string[] | undefined {
   if (named) return named;
   // Titles in another language are words, while a row of figures has a number somewhere.
   const wide = rows.find((row) => filledCount(row) > 1);
-  if (wide) return wide.some((cell) => /^\P{L}*\d\P{L}*$/u.test(cell)) ? undefined : wide;
+  if (wide) return hasNumber(wide) ? undefined : wide;
   const first = rows.find(filledCount);
   return first && knownTitleCount(first) > 0 ? first : undefined;
 }
 
 function layoutWith(sample: string, separator: string) {
-  const rows = Papa.parse<string[]>(sample, {
+  const rows = Papa.parse<string[]>(mendQuotes(sample, separator), {
     delimiter: separator,
     newline: '\n',
     preview: SAMPLE_ROWS,

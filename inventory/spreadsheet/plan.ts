@@ -6,11 +6,11 @@ import truncate from 'lodash/truncate';
 import type { Category, FigureFields, FigureSummary, PlainDate } from '../figure';
 import { inSteps } from '../steps';
 import { checkpoint, partOf, type Task } from '../task';
+import { cleanText } from '../text';
 import type { DecimalMark } from './amounts';
 import { type CellReader, cellReader } from './cells';
 import { type ColumnRole, takesOneColumn } from './columns';
 import { type Draft, emptyDraft, finishNotes, remark } from './draft';
-import { cellText } from './inert';
 import { ownedCopyCounter } from './owned';
 import { columnLetter, MAX_IMPORTED_FIGURES, type Row, type Sheet, SpreadsheetError } from './read';
 import type { CellProblem, QuestionKind } from './reading';
@@ -59,7 +59,7 @@ const EXCERPT_LENGTH = 120;
 
 const excerpt = (text: string) =>
   text.length > EXCERPT_LENGTH ? truncate(text, { length: EXCERPT_LENGTH, omission: '…' }) : text;
-const joinCells = (cells: string[]) => cells.map(cellText).filter(Boolean).join(', ');
+const joinCells = (cells: string[]) => cells.map(cleanText).filter(Boolean).join(', ');
 
 function leaveOut(plan: ImportPlan, { number, cells }: Row, reason: LeftOutReason): void {
   plan.leftOut.push({ row: number, reason, text: excerpt(joinCells(cells)) });
@@ -138,8 +138,10 @@ export async function planImport(
   const readers = await readersFor(false, 0.4);
   const notesTitle = (sheet.columns[roles.indexOf('notes')] ?? nameColumn).title;
   const newCategories = new Set<string>();
-  await inSteps(kept, partOf(task, 0.4, 1), ({ row: { number, cells }, draft }) => {
+  await inSteps(kept, partOf(task, 0.4, 1), ({ row, draft }) => {
+    const { number, cells } = row;
     readers.forEach((read) => read(draft, cells));
+    if (!draft.owned) return leaveOut(plan, row, 'notOwned');
     const extra = cells.length > sheet.width && joinCells(cells.slice(sheet.width));
     if (extra) remark(draft, columnLetter(sheet.width), extra, { problem: 'extraCells' });
     finishNotes(draft, notesTitle);

@@ -25,6 +25,7 @@ test.each(
     'empty rows': `\n${clean.replaceAll('\n', '\n  \n,,,\n')}`,
     'short rows': clean.replace(/,+$/gm, ''),
     'details above the table': `Collection\nName,Sam\nDate,2025-01-02\n\n${clean}`,
+    'a title with a quotation': `"Big Al" and his shelf\n${clean}`,
     'a code fence': `\`\`\`csv\n${clean}\`\`\`\n`,
     'a totals row': `${clean}Total:,,,,,,,,$29.95,"1,300.49 USD"\n`,
     'repeated titles': Papa.unparse([table[0], table[1], table[0], ...table.slice(2)]),
@@ -86,7 +87,7 @@ test('a list of names is not split at its commas', async () => {
   ]);
 });
 
-test.each(['Fox;Tales;12\nOwl;Tales;44', 'Fox\nOwl'])(
+test.each(['Fox;Pop;Sold;12\nOwl;Pop;Owned;44', 'Fox\nOwl'])(
   'a file with no titles loses no row: %j',
   async (text) => {
     const { sheet, needsNameColumn } = await preview(text);
