@@ -24,7 +24,6 @@ import type { Repository } from './repository';
 import { exportSpreadsheet, type FiguresToImport, importFigures } from './spreadsheets';
 import { removeTemporary, TRANSFER_FOLDER } from './transferFiles';
 
-export type { InspectedBackup } from './backup/restore';
 export type { FigureDetail } from './reads';
 export type Collection = ReturnType<typeof collectionIn>;
 

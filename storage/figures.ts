@@ -26,12 +26,40 @@ export interface FigureSave {
   photos: readonly DraftPhoto[];
 }
 
+/** Spelt out because spreading these objects was the slowest step of a large import. */
 export function storedFigure(
   fields: FigureFields,
   category: Category,
-  own: Pick<StoredFigure, 'id' | 'createdAt' | 'updatedAt' | 'coverPath'>,
+  {
+    id,
+    createdAt,
+    updatedAt,
+    coverPath,
+  }: Pick<StoredFigure, 'id' | 'createdAt' | 'updatedAt' | 'coverPath'>,
 ): StoredFigure {
-  return { ...fields, ...figureKeys(fields, category), ...own, categoryId: category.id };
+  const { searchText, sortName } = figureKeys(fields, category);
+  return {
+    id,
+    createdAt,
+    updatedAt,
+    coverPath,
+    searchText,
+    sortName,
+    categoryId: category.id,
+    name: fields.name,
+    series: fields.series,
+    itemNumber: fields.itemNumber,
+    condition: fields.condition,
+    size: fields.size,
+    type: fields.type,
+    variants: fields.variants,
+    purchasePrice: fields.purchasePrice,
+    currentValue: fields.currentValue,
+    purchaseDate: fields.purchaseDate,
+    hasProtector: fields.hasProtector,
+    sellingUrl: fields.sellingUrl,
+    notes: fields.notes,
+  };
 }
 
 export function summaryOf(figure: StoredFigure): FigureSummary {

@@ -9,11 +9,14 @@ export async function finishPendingWork(context: Context): Promise<void> {
   const { repository, services } = context;
   const restored = await repository.read((reader) => reader.pendingSettings());
   if (restored) {
-    writeSettings(services.settings, restored);
-    // The draft belongs to the collection that was replaced.
-    writeDraft(services.settings, null);
+    const handOver = repository.write(async (writer) => {
+      writeSettings(services.settings, restored);
+      // The draft belongs to the collection that was replaced.
+      writeDraft(services.settings, null);
+      await writer.setPendingSettings(null);
+    });
     // A full disk must not keep the app from opening.
-    await repository.write((writer) => writer.setPendingSettings(null)).catch(() => undefined);
+    await handOver.catch(() => undefined);
   }
 
   const loose = await repository.read((reader) => reader.loosePhotos());

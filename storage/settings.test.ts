@@ -8,7 +8,7 @@ const DEFAULTS = {
   theme: 'SYSTEM',
   language: 'SYSTEM',
   currencySymbol: '$',
-  sort: { key: 'added', descending: true },
+  sort: { key: 'value', descending: true },
   lastBackupAt: null,
 };
 

@@ -47,7 +47,7 @@ export function savedSettings(store: SettingsStore): Partial<Settings> {
 export const DEFAULT_SETTINGS: Omit<Settings, 'currencySymbol'> = {
   theme: 'SYSTEM',
   language: 'SYSTEM',
-  sort: { key: 'added', descending: true },
+  sort: { key: 'value', descending: true },
   lastBackupAt: null,
 };
 

@@ -83,7 +83,7 @@ export async function exportSpreadsheet(
     await eachFigurePage(reader, partOf(task, 0.2, 0.5), (figures) => {
       for (const figure of figures) {
         const valuedAt = figure.currentValue === null ? null : lastValued.get(figure.id);
-        rows.push({ ...figure, valuedAt: valuedAt ?? null });
+        rows.push({ valuedAt: valuedAt ?? null, ...figure });
       }
     });
     return reader.categories();

@@ -28,7 +28,7 @@ beforeEach(async () => {
 /** Returns what `work` threw, having checked that no row and no file changed. */
 async function failureOf(work: () => Promise<unknown>) {
   const state = async () => [await everythingOn(phone), phone.disk.paths()];
-  await phone.save('since the backup');
+  await phone.save('added-since');
   const before = await state();
   const error = await work().then(
     () => 'no error',
@@ -64,6 +64,11 @@ describe('making a backup', () => {
     const { zip } = phone.services.archive;
     phone.services.archive.zip = (folders, ...rest) => zip(folders.slice(0, 1), ...rest);
     expect(String(await failureOf(phone.backUp))).toMatch('was not packed');
+  });
+
+  test('fails rather than write what a restore would refuse', async () => {
+    await phone.save('b', { name: '' });
+    expect(String(await failureOf(phone.backUp))).toMatch('required');
   });
 
   test('goes on without a photo that has vanished, and remakes a thumbnail', async () => {

@@ -1,6 +1,5 @@
 // Makes a backup: writes the records as JSON, then packs them with the photos where they lie.
 import groupBy from 'lodash/groupBy';
-import omit from 'lodash/omit';
 import sumBy from 'lodash/sumBy';
 
 import { checkpoint, partOf, type Task } from '../../inventory/task';
@@ -16,6 +15,7 @@ import {
   type BackupFigure,
   COLLECTION_ENTRY,
   figuresEntry,
+  figuresSchema,
   FORMAT,
   IMAGE_ENTRY,
   type Manifest,
@@ -66,19 +66,15 @@ async function addFigures(reader: Reader, list: ReturnType<typeof packingList>, 
     const page: BackupFigure[] = [];
     for (const figure of figures) {
       const photos: BackupFigure['photos'] = [];
-      for (const { filePath, width, height, caption, createdAt } of photosOf[figure.id] ?? []) {
-        const file = await list.addPhoto(filePath);
-        if (file) photos.push({ file, width, height, caption, createdAt });
+      for (const photo of photosOf[figure.id] ?? []) {
+        const file = await list.addPhoto(photo.filePath);
+        if (file) photos.push({ file, ...photo });
       }
-      const history = (historyOf[figure.id] ?? []).map(({ id, value, recordedAt }) => ({
-        id,
-        value,
-        recordedAt,
-      }));
-      page.push({ ...omit(figure, 'searchText', 'sortName', 'coverPath'), photos, history });
+      page.push({ photos, history: historyOf[figure.id] ?? [], ...figure });
       await checkpoint(task, ++done / total);
     }
-    await list.addJson(figuresEntry(++pages), page);
+    // Parsing drops the derived fields, and stops a backup that a restore would refuse.
+    await list.addJson(figuresEntry(++pages), figuresSchema.parse(page));
   });
   return total;
 }

@@ -10,7 +10,7 @@ import { newWorkFolder, removeTemporary } from '../transferFiles';
 import { type BackupRecords, readRecords } from './records';
 import { unpack } from './unpack';
 
-export interface InspectedBackup {
+interface InspectedBackup {
   createdAt: Timestamp;
   figures: number;
   photos: number;
