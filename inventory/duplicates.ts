@@ -1,7 +1,7 @@
 // Finds the owned figures that a draft may duplicate, and a figure's copies in other sizes.
 import { type Figure, type FigureSummary, type Size, SIZES } from './figure';
 import { numberKey } from './search/fold';
-import { identityOf, nameNeedle, seriesAndNumberNeedle, titleKey } from './search/keys';
+import { hasName, identityOf, seriesAndNumberNeedle, titleKey } from './search/keys';
 import { baseName } from './search/names';
 import type { Shelf } from './shelf';
 
@@ -30,19 +30,19 @@ export function findDuplicates(shelf: Shelf, draft: Draft): DuplicateWarning | n
   const name = titleKey(baseName(draft.name).base);
   const series = titleKey(draft.series);
   const number = numberKey(draft.itemNumber);
-  const sameName = name && nameNeedle(name);
-  const sameNumber = series && number && seriesAndNumberNeedle(series, number);
-  if (!sameName && !sameNumber) return null;
+  const isNamed = hasName(name);
+  const numberNeedle = series && number && seriesAndNumberNeedle(series, number);
+  if (!name && !numberNeedle) return null;
 
   const same: FigureSummary[] = [];
   const numbered: FigureSummary[] = [];
   const inSeries: FigureSummary[] = [];
   const named: FigureSummary[] = [];
   shelf.figures.forEach((figure) => {
-    const hasName = sameName && figure.searchText.startsWith(sameName);
-    const hasNumber = sameNumber && figure.searchText.includes(sameNumber);
-    if (!(hasName || hasNumber) || figure.id === draft.id) return;
-    if (hasNumber) (hasName ? same : numbered).push(figure);
+    const sameName = isNamed(figure);
+    const sameNumber = numberNeedle && figure.searchText.includes(numberNeedle);
+    if (!(sameName || sameNumber) || figure.id === draft.id) return;
+    if (sameNumber) (sameName ? same : numbered).push(figure);
     else (series && identityOf(figure).series === series ? inSeries : named).push(figure);
   });
 
@@ -65,13 +65,9 @@ export function otherSizesOwned(
   figure: FigureSummary | Figure,
 ): { size: Size; copies: FigureSummary[] }[] {
   const { name, series } = identityOf(figure);
-  const sameName = nameNeedle(name);
-  const others = shelf.figures.filter(
-    (other) =>
-      other.searchText.startsWith(sameName) &&
-      other.id !== figure.id &&
-      identityOf(other).series === series,
-  );
+  const others = shelf.figures
+    .filter(hasName(name))
+    .filter((other) => other.id !== figure.id && identityOf(other).series === series);
   return SIZES.filter((size) => size !== figure.size)
     .map((size) => ({ size, copies: others.filter((other) => other.size === size) }))
     .filter(({ copies }) => copies.length > 0);

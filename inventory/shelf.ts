@@ -1,13 +1,7 @@
 // The collection as it is held in memory: read once, then patched after each write.
 import type { FigureSummary, Money } from './figure';
 import { subtractMoney, sumMoney } from './money';
-import {
-  type Comparator,
-  comparatorFor,
-  newestFirst,
-  oldestFirst,
-  type Sort,
-} from './search/order';
+import { OLDEST_FIRST, type Order, orderFor, type Sort } from './search/order';
 import type { WordIndex } from './search/wordIndex';
 
 type Figures = readonly FigureSummary[];
@@ -17,7 +11,7 @@ export interface Shelf {
   readonly figures: Figures;
   readonly totalValue: Money;
   /** Filled on first use and carried across patches. Only `inventory/` looks inside. */
-  readonly cache: { orders: Map<Comparator, Figures>; words?: WordIndex };
+  readonly cache: { orders: Map<Order, Figures>; words?: WordIndex };
 }
 
 /** Beyond this many changes, sorting afresh is quicker than moving figures one by one. */
@@ -31,17 +25,13 @@ export function buildShelf(figures: Figures): Shelf {
 }
 
 export function sortedFigures({ figures, cache }: Shelf, sort: Sort): Figures {
-  const compare = comparatorFor(sort);
-  if (compare === oldestFirst) return figures;
-  let sorted = cache.orders.get(compare);
-  if (!sorted) {
-    sorted = compare === newestFirst ? figures.slice().reverse() : figures.slice().sort(compare);
-    cache.orders.set(compare, sorted);
-  }
+  const order = orderFor(sort);
+  const sorted = cache.orders.get(order) ?? order.arrange(figures);
+  cache.orders.set(order, sorted);
   return sorted;
 }
 
-function placeFor(figure: FigureSummary, sorted: Figures, compare: Comparator): number {
+function placeFor(figure: FigureSummary, sorted: Figures, { compare }: Order): number {
   let low = 0;
   for (let high = sorted.length; low < high;) {
     const middle = (low + high) >> 1;
@@ -60,18 +50,18 @@ export function patchShelf(
   const ids = new Set([...remove, ...put.map((figure) => figure.id)]);
   if (ids.size > MOST_PATCHED) {
     const kept = shelf.figures.filter((figure) => !ids.has(figure.id));
-    return buildShelf(kept.concat(put).sort(oldestFirst));
+    return buildShelf(kept.concat(put).sort(OLDEST_FIRST.compare));
   }
 
   const gone = shelf.figures.filter((figure) => ids.has(figure.id));
-  const patch = (before: Figures, compare: Comparator) => {
+  const patch = (before: Figures, order: Order) => {
     const sorted = before.slice();
     for (const figure of gone) sorted.splice(sorted.indexOf(figure), 1);
-    for (const figure of put) sorted.splice(placeFor(figure, sorted, compare), 0, figure);
+    for (const figure of put) sorted.splice(placeFor(figure, sorted, order), 0, figure);
     return sorted;
   };
-  const orders = new Map<Comparator, Figures>();
-  shelf.cache.orders.forEach((sorted, compare) => orders.set(compare, patch(sorted, compare)));
+  const orders = new Map<Order, Figures>();
+  shelf.cache.orders.forEach((sorted, order) => orders.set(order, patch(sorted, order)));
 
   // The word index is too large to copy, so it moves. The old shelf would build another if asked.
   const { words } = shelf.cache;
@@ -79,7 +69,7 @@ export function patchShelf(
   words?.replace(gone, put);
 
   return {
-    figures: patch(shelf.figures, oldestFirst),
+    figures: patch(shelf.figures, OLDEST_FIRST),
     totalValue: subtractMoney(sumMoney([shelf.totalValue, valueOf(put)]), valueOf(gone)),
     cache: { orders, words },
   };

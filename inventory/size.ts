@@ -18,7 +18,7 @@ const CENTIMETRES = {
   words: ['cm', '㎝', '센티미터', '센티', '센치', '厘米', '公分'],
 };
 
-/** Not the tail of an item number, a code or a height in feet. A fraction never changes the size. */
+/** Not the tail of an item number, a code or a height in feet. A fraction changes no size. */
 const HEIGHT = /(?<![a-z\d#']|\d[.,/])(\d\d?(?:[.,]\d\d?)?)(?:[ -]\d\/\d| ?[¼½¾])?/.source;
 /** Unless it closes a quotation, as in `"Agent 47"`. */
 const INCH_MARK = /(?<!(?:^|[ (])["“][^"”]*)(?:["”“″]|''|′′)/.source;
@@ -29,7 +29,7 @@ const MEASURE = new RegExp(
   `${HEIGHT}(?:(${unitPattern(CENTIMETRES)})|${unitPattern(INCHES)}|${INCH_MARK}|${SHORT_INCH})`,
   'gi',
 );
-/** In a name, a label counts only alone in brackets or before "size": a figure may be called Jumbo. */
+/** A figure may be called Jumbo, so in a name a label needs "size" or brackets of its own. */
 const LABEL_WITH_SIZE = /\b(?:super|jumbo|standard)[ -]?sized?\b|슈퍼 ?사이즈/gi;
 export const BRACKETED = /(?<=[([【])[^()[\]【】]+(?=[)\]】])/g;
 
@@ -100,7 +100,7 @@ export function sizeInCell(text: string): Size | null {
   return sizeInName(text) ?? SIZE_WORDS.meaningOf(label) ?? COLUMN_WORDS.meaningOf(label);
 }
 
-/** The sizes that unfinished wording such as `jum` or `10 inc` may become. A bare number is none. */
+/** The sizes that unfinished wording (`jum`, `10 inc`) may become. A bare number is none. */
 export function sizesBegunBy(text: string): Size[] {
   const [, digits, rest = ''] = /^(\d\d?(?:\.\d\d?)?)?(.*)/.exec(text) ?? [];
   const begun = fold(rest);

@@ -1,7 +1,9 @@
-// Small builders of figures for tests.
+// Small builders of figures and shelves for tests.
 import type { FigureFields, FigureSummary } from '../inventory/figure';
 import { PRESET_CATEGORIES, PRESET_ID } from '../inventory/presets';
+import { NO_FILTERS } from '../inventory/search/filters';
 import { figureKeys } from '../inventory/search/keys';
+import { lookUp } from '../inventory/search/lookup';
 import { buildShelf, type Shelf } from '../inventory/shelf';
 
 const LISTED_FIELDS = {
@@ -48,3 +50,15 @@ export function aSummary(overrides: Partial<FigureSummary> = {}): FigureSummary 
 export function aShelf(...figures: Partial<FigureSummary>[]): Shelf {
   return buildShelf(figures.map((figure) => aSummary(figure)));
 }
+
+/** Oldest first and unfiltered, unless the request says otherwise. */
+export function lookUpIn(
+  shelf: Shelf,
+  query: string,
+  request: Partial<Parameters<typeof lookUp>[1]> = {},
+) {
+  const sort = { key: 'added', descending: false } as const;
+  return lookUp(shelf, { query, filters: NO_FILTERS, sort, ...request });
+}
+
+export const namesOf = (figures: readonly FigureSummary[]) => figures.map(({ name }) => name);

@@ -3,10 +3,10 @@ import uniqBy from 'lodash/uniqBy';
 
 import type { FigureSummary, Size, Variant } from '../figure';
 import { numberKey, plainWords, spellOut } from './fold';
-import { identityOf, nameKeyLength, numberNeedle, withoutCategory } from './keys';
+import { identityOf, nameEndNeedle, withoutCategory } from './keys';
 import { baseName } from './names';
 import { hasTrait, isSize, type Phrase, type Query } from './query';
-import { includesAny, KOREAN_INITIALS, type Word } from './word';
+import { hasNumberAmong, includesAny, type Word } from './word';
 
 export interface OwnedAnswer {
   verdict: 'owned' | 'notInSize' | 'sizeUnknown' | 'notAsVariant';
@@ -21,8 +21,6 @@ export interface OwnedAnswer {
   /** How many copies have the asked size and variants. */
   matching: number;
 }
-
-const MOST_KEYS_IN_A_SYLLABLE = 5;
 
 /** Whether some of the words, whole and in any order, make up the key. */
 function spells(words: readonly Word[], key: string): boolean {
@@ -54,7 +52,7 @@ const digitRuns = (text: string): string[] => plainWords(text).match(/\d+/g) ?? 
 
 /** Whether the word's digits stand whole in the name or series, as the 4 of "Wave 4" does. */
 function isNumberInTitle(word: Word, { name, series }: FigureSummary): boolean {
-  const runs = digitRuns(`${name} ${series ?? ''}`);
+  const runs = digitRuns(`${baseName(name).base} ${series ?? ''}`);
   return digitRuns(word.typed).every((run) => runs.includes(run));
 }
 
@@ -74,15 +72,12 @@ function isNamedBy({ words, required }: Query, figure: FigureSummary): boolean {
 /** The figures that the query names, or none unless they all share one name and series. */
 function namedCopies(candidates: readonly FigureSummary[], query: Query): FigureSummary[] {
   // Two cheap tests spare nearly every candidate the full one.
-  const longestName = query.words.reduce(
-    (sum, { folded }) =>
-      sum + folded.length * (KOREAN_INITIALS.test(folded) ? MOST_KEYS_IN_A_SYLLABLE : 1),
-    0,
+  const hasNumber = hasNumberAmong(query.required);
+  const endsName = includesAny(
+    query.words.flatMap((word) => [nameEndNeedle(word.folded), nameEndNeedle(word.reading)]),
   );
-  const hasNumber = includesAny(query.required.map((word) => numberNeedle(word.number)));
-  const byNumber = query.required.length > 1;
   const likely = candidates.filter(
-    (figure) => nameKeyLength(figure) <= longestName || (byNumber && hasNumber(figure)),
+    query.required.length > 1 ? (figure) => endsName(figure) || hasNumber(figure) : endsName,
   );
 
   const copies = [];

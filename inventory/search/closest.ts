@@ -1,7 +1,7 @@
 // The near matches for a query that matches nothing: a typo, or a whole pasted listing.
 import type { FigureSummary } from '../figure';
 import type { Shelf } from '../shelf';
-import { oldestFirst } from './order';
+import { OLDEST_FIRST } from './order';
 import { hasTrait, readQuery } from './query';
 import { type Entry, splitWords, WordIndex } from './wordIndex';
 
@@ -10,6 +10,7 @@ const FIGURES_PER_STEP = 150;
 /** More than any listing's title has. */
 const MOST_CHARACTERS = 400;
 const SERIES_WEIGHT = 0.5;
+const WHOLE_NAME_WEIGHT = 2;
 const TRAIT_BONUS = 1.1;
 /** A figure that scores under this share of the best one is noise. */
 const WEAKEST_SHARE = 0.2;
@@ -36,6 +37,7 @@ function wordsMeant(index: WordIndex, query: string): Map<Entry, number> {
     const joined = index.exactly(word + (words[i + 1] ?? ''));
     if (joined) note(1, joined);
   });
+  if ([...meant.keys()].every(({ word }) => /^[a-z]$/.test(word))) meant.clear();
   return meant;
 }
 
@@ -58,9 +60,9 @@ function scoreFigures(
       lettersNamed[place] = (lettersNamed[place] ?? 0) + letters;
     });
 
-  wordsMeant(index, query).forEach((likeness, { length, inName, inSeries }) => {
+  wordsMeant(index, query).forEach((likeness, { word, inName, inSeries }) => {
     const score = likeness * rarity(inName.length + inSeries.length);
-    credit(inName, score, likeness * length);
+    credit(inName, score, likeness * word.length);
     credit(inSeries, score * SERIES_WEIGHT);
   });
   for (const number of new Set(readQuery(query).required.map((word) => word.number))) {
@@ -69,7 +71,7 @@ function scoreFigures(
   }
   scored.forEach((place) => {
     const named = (lettersNamed[place] ?? 0) / (index.nameLengths[place] || 1);
-    report(place, (scores[place] ?? 0) * (1 + named * named));
+    report(place, (scores[place] ?? 0) * (1 + WHOLE_NAME_WEIGHT * named ** 3));
   });
 }
 
@@ -86,7 +88,9 @@ export function closestMatches(shelf: Shelf, typed: string): FigureSummary[] {
     const figure = index.figures[place];
     if (!figure || score * bonus <= toBeat) return;
     best.push({ figure, score: traits.every((has) => has(figure)) ? score * bonus : score });
-    best.sort((a, b) => b.score - a.score || oldestFirst(a.figure, b.figure)).splice(MOST_SHOWN);
+    best
+      .sort((a, b) => b.score - a.score || OLDEST_FIRST.compare(a.figure, b.figure))
+      .splice(MOST_SHOWN);
     toBeat = best[MOST_SHOWN - 1]?.score ?? 0;
   });
   const weakest = (best[0]?.score ?? 0) * WEAKEST_SHARE;

@@ -2,6 +2,7 @@
 // Folded text is stored with every figure, so a change here needs a migration.
 import deburr from 'lodash/deburr';
 
+import { plainNumerals } from '../money';
 import { simplify } from './chinese';
 import { toKeystrokes } from './korean';
 import { ASCII, EVERY_HAN, HANGUL } from './scripts';
@@ -20,7 +21,7 @@ export function plainWords(text: string): string {
       .replace(/[^a-z0-9]+/g, ' ')
       .trim();
   }
-  const bare = text
+  const bare = plainNumerals(text)
     .replace(SIGNS, ' ')
     .normalize('NFKD')
     .toLowerCase()

@@ -1,10 +1,9 @@
 // A fixed list of words in several languages, looked up by folded text.
-import memoize from 'lodash/memoize';
-
 import { fold } from './fold';
-import { HAN, HANGUL } from './scripts';
+import { ASCII, HAN, HANGUL } from './scripts';
 
 function scriptOf(text: string) {
+  if (ASCII.test(text)) return 'other';
   if (HANGUL.test(text)) return 'hangul';
   return HAN.test(text) ? 'han' : 'other';
 }
@@ -15,24 +14,27 @@ export interface Glossary<Meaning> {
   search: (folded: string, how: 'startsWith' | 'includes') => Meaning[];
 }
 
-/** Entries are folded one script at a time, so an English word loads no Korean or Chinese tables. */
+/** Folds one script's entries at a time, so that English loads no Korean or Chinese tables. */
 export function createGlossary<Meaning>(
   meanings: readonly Meaning[],
   wordsFor: (meaning: Meaning) => string[],
 ): Glossary<Meaning> {
-  const entriesIn = memoize((script: string) =>
+  const byScript: Record<string, Map<string, Meaning>> = {};
+  const foldEntries = (script: string) =>
     meanings.flatMap((meaning) =>
       wordsFor(meaning)
         .filter((word) => scriptOf(word) === script)
-        .map((word) => ({ word: fold(word), meaning })),
-    ),
-  );
+        .map((word) => [fold(word), meaning] as const),
+    );
+  const entriesLike = (folded: string) => {
+    const script = scriptOf(folded);
+    return (byScript[script] ??= new Map(foldEntries(script)));
+  };
   return {
-    meaningOf: (folded) =>
-      entriesIn(scriptOf(folded)).find(({ word }) => word === folded)?.meaning ?? null,
+    meaningOf: (folded) => entriesLike(folded).get(folded) ?? null,
     search(folded, how) {
-      const entries = entriesIn(scriptOf(folded)).filter(({ word }) => word[how](folded));
-      return [...new Set(entries.map(({ meaning }) => meaning))];
+      const entries = [...entriesLike(folded)].filter(([word]) => word[how](folded));
+      return [...new Set(entries.map(([, meaning]) => meaning))];
     },
   };
 }

@@ -1,19 +1,22 @@
 // Writes the keys that are stored with a figure, and reads their parts back.
 // A change to their layout needs a migration.
+import memoize from 'lodash/memoize';
+
 import type { Category, FigureFields, FigureKeys, Variant } from '../figure';
 import { cleanText } from '../text';
 import { toPinyin } from './chinese';
 import { numberKey, plainWords, spellOut } from './fold';
 import { toInitials } from './korean';
 import { baseName } from './names';
-import { HAN, HANGUL, splitSyllables } from './scripts';
+import { ASCII, HAN, HANGUL, splitSyllables } from './scripts';
+import { SIGNATURE_LENGTH, withSignature } from './signature';
 
 /*
  * `searchText` is laid out so that every question is a substring test. Folded text has no
  * punctuation or capitals, so neither can be matched by accident. For "Iron Man (Chase)", series
  * "Hero Club", number 04, in Movies:
  *
- *   ironman,|heroclub#4|!CHASE ironmanchase manchase chase heroclub club 04; movies.
+ *   <signature> ironman,|heroclub#4|!CHASE ironmanchase manchase chase heroclub club 04 4; movies.
  *
  *   ironman,    the name's key, then any other whole spellings of it, each with a comma
  *   |heroclub   the series' key
@@ -22,8 +25,10 @@ import { HAN, HANGUL, splitSyllables } from './scripts';
  *    iron…      each field from each of its words to its end, without spaces, and after a space
  *   ; movies.   the same for the category
  *
- * Pinyin is in capitals and is looked for after a space, so it matches only from a syllable's start.
+ * Pinyin is in capitals and is sought after a space, so it matches only from a syllable's start.
  */
+
+const NAME_START = SIGNATURE_LENGTH + 1;
 
 type Keyed = Pick<FigureKeys, 'searchText'>;
 
@@ -41,6 +46,7 @@ export function titleKey(title: string, words = plainWords(title)): string {
 
 /** The other ways to type these words: Korean initials, pinyin, and pinyin initials. */
 function readingsOf(words: string): string[] {
+  if (ASCII.test(words)) return [];
   const readings = HANGUL.test(words) ? [toInitials(words)] : [];
   if (!HAN.test(words)) return readings;
   const pieces = splitSyllables(words);
@@ -77,41 +83,46 @@ export function figureKeys(
   const nameWords = plainWords(name);
   const baseWords = base === name ? nameWords : plainWords(base);
   const seriesWords = plainWords(series ?? '');
+  const numberWords = spellOut(plainWords(itemNumber ?? ''));
   const number = numberKey(itemNumber ?? '');
   const key = titleKey(base, baseWords);
   const spellings = [...readingsOf(baseWords), baseWords.includes(' and ') ? baseWords : '']
     .filter((spelling) => spelling.length > 1)
-    .map((spelling) => `${spelling.replaceAll(' ', '')},`);
+    .map((spelling) => nameEndNeedle(spelling.replaceAll(' ', '')));
   const sortWords = HAN.test(nameWords) ? toPinyin(splitSyllables(nameWords)).join(' ') : nameWords;
 
+  const parts = [
+    nameNeedle(key),
+    spellings.join(''),
+    `|${titleKey(series ?? '', seriesWords)}`,
+    number ? numberNeedle(number) : '|',
+    variants.map(variantNeedle).join(''),
+    searchable(nameWords),
+    searchable(seriesWords),
+    tails(numberWords),
+    numberWords.startsWith('0') ? wordStartNeedle(number) : '',
+    categoryNeedle(category.name),
+  ];
+  const irregular = HAN.test(nameWords + seriesWords) || key.length === 1 || /^\D+$/.test(number);
   return {
-    searchText: [
-      nameNeedle(key),
-      ...spellings,
-      `|${titleKey(series ?? '', seriesWords)}`,
-      number ? numberNeedle(number) : '|',
-      ...variants.map(variantNeedle),
-      searchable(nameWords),
-      searchable(seriesWords),
-      tails(spellOut(plainWords(itemNumber ?? ''))),
-      categoryNeedle(category),
-    ].join(''),
+    searchText: withSignature(parts.join(''), irregular),
     sortName: sortWords.replace(/0*(\d+)/g, sortableNumber) || key,
   };
 }
 
-/** `searchText` starts with this when the name has this key. */
-export const nameNeedle = (key: string) => `${key},`;
+export const nameEndNeedle = (word: string) => `${word},`;
+const nameNeedle = (key: string) => ` ${nameEndNeedle(key)}`;
 export const numberNeedle = (key: string) => `#${key}|`;
 export const numberStartNeedle = (key: string) => `#${key}`;
 export const seriesAndNumberNeedle = (series: string, number: string) =>
   `|${series}${numberNeedle(number)}`;
 export const variantNeedle = (variant: Variant) => `!${variant}`;
-export const categoryNeedle = ({ name }: Category) => `;${tails(spellOut(plainWords(name)))}.`;
+export const categoryNeedle = memoize((name: string) => `;${tails(spellOut(plainWords(name)))}.`);
 export const wordStartNeedle = (word: string) => ` ${word}`;
 
-export function nameKeyLength({ searchText }: Keyed): number {
-  return searchText.indexOf(',');
+export function hasName(key: string): (figure: Keyed) => boolean {
+  const needle = nameNeedle(key);
+  return ({ searchText }) => searchText.startsWith(needle, NAME_START - 1);
 }
 
 export function withoutCategory({ searchText }: Keyed): string {
@@ -120,7 +131,7 @@ export function withoutCategory({ searchText }: Keyed): string {
 
 /** The keys that say which figure this is. `spellings` are the name's, with `name` first. */
 export function identityOf({ searchText }: Keyed) {
-  const [names = '', seriesAndNumber = ''] = searchText.split('|', 2);
+  const [names = '', seriesAndNumber = ''] = searchText.slice(NAME_START).split('|', 2);
   const [series = '', number = ''] = seriesAndNumber.split('#');
   const spellings = names.slice(0, -1).split(',');
   return { name: spellings[0] ?? '', spellings, series, number };

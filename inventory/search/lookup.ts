@@ -5,7 +5,7 @@ import { type OwnedAnswer, ownedAnswer } from './answer';
 import { applyFilters, type Filters } from './filters';
 import type { Sort } from './order';
 import { asHalfTyped, type Query, readQuery } from './query';
-import { rank, withPhrases, withWords } from './scan';
+import { scan } from './scan';
 
 export interface Lookup {
   matches: readonly FigureSummary[];
@@ -20,8 +20,7 @@ export interface Lookup {
 type Found = Pick<Lookup, 'unfiltered' | 'answer'>;
 
 function search(sorted: readonly FigureSummary[], query: Query): Found {
-  const candidates = withWords(sorted, query.required);
-  const matches = rank(withPhrases(candidates, query.phrases), query);
+  const { matches, candidates } = scan(sorted, query);
   const answer = ownedAnswer(candidates, query);
   const listsCopies = answer && (answer.verdict !== 'owned' || matches.length === 0);
   return {

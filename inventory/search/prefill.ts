@@ -12,6 +12,13 @@ const SALES_TALK = /\bpop!|\bvinyl(?: figure)?\b|(?:\bw\/|\bwith |\+) ?protector
 const SALES_CAPITALS = /\b(?:NEW|NIB|MINT)\b/g;
 const ITEM_NUMBER = /^(?:[a-z]{1,3}-)?\d+[a-z]?$/i;
 
+/** The last word, if it looks like an item number and is not a name (BB-8) or a bracketed year. */
+function closingNumber(words: readonly Word[], text: string): Word | undefined {
+  const last = words.at(-1);
+  if (!last || text.includes(`${last.typed})`)) return undefined;
+  return (words.length > 1 ? ITEM_NUMBER : /^\d+$/).test(last.typed) ? last : undefined;
+}
+
 function fieldsFromAnswer(query: string, answer: OwnedAnswer): Partial<FigureFields> {
   const { name, series, numbers, verdict } = answer;
   const typed = readQuery(query).required.map((word) => word.number);
@@ -35,10 +42,8 @@ export function fieldsFromQuery(query: string, answer: OwnedAnswer | null): Part
   let rest = splitAtMeasures(query)
     .map((part) => part.text)
     .join('');
-  const numbers = required.filter((word) => ITEM_NUMBER.test(word.typed));
   const number =
-    required.find((word) => rest.includes(`#${word.typed}`)) ??
-    numbers.find((word) => word === required.at(-1));
+    required.find((word) => rest.includes(`#${word.typed}`)) ?? closingNumber(required, rest);
   // A query that opens with a variant word is more likely a name, such as Chase Stein.
   const wording = phrases.filter(
     (phrase) => phrase.words[0] !== words[0] || phrase.traits.some(isSize),

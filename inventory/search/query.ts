@@ -9,7 +9,7 @@ import { readWord, type Word } from './word';
 
 export type Trait = Size | Variant;
 
-/** Size or variant wording. It matches a figure that has the trait, or has the words in its text. */
+/** Size or variant wording. It matches a figure that has the trait, or holds the words. */
 export interface Phrase {
   words: Word[];
   /** More than one only while it is half typed: `ch` may become Chase or Chrome. */
@@ -59,23 +59,30 @@ function queryOf(words: Word[], phrases: Phrase[]): Query {
   return { words, required: needed.length ? needed.filter(isPlain) : words, phrases };
 }
 
-function parse(text: string): Query {
+/** Words that are unchanged since the last keystroke are reused. */
+function parse(text: string, known: readonly Word[]): Query {
   const parts = splitAtMeasures(text);
   const measured = parts.find((part) => part.size)?.size;
   const phrases: Phrase[] = [];
-  const all = parts.flatMap((part) => {
-    const words = (part.text.match(WORD) ?? []).flatMap((typed) => readWord(typed) ?? []);
-    phrases.push(...(part.size ? [{ words, traits: [part.size] }] : labelsIn(words, measured)));
-    return words;
-  });
-  return queryOf(all, phrases);
+  const words: Word[] = [];
+  for (const part of parts) {
+    const start = words.length;
+    part.text.match(WORD)?.forEach((typed) => {
+      const before = known[words.length];
+      const word = before?.typed === typed ? before : readWord(typed);
+      if (word) words.push(word);
+    });
+    if (part.size) phrases.push({ words: words.slice(start), traits: [part.size] });
+    else phrases.push(...labelsIn(words.slice(start), measured));
+  }
+  return queryOf(words, phrases);
 }
 
 let latest = { text: '', query: queryOf([], []) };
 
 /** Remembers the last query, since the list and each of its rows ask for the same one. */
 export function readQuery(text: string): Query {
-  if (text !== latest.text) latest = { text, query: parse(text) };
+  if (text !== latest.text) latest = { text, query: parse(text, latest.query.words) };
   return latest.query;
 }
 

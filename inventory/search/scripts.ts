@@ -1,4 +1,4 @@
-// Tells writing systems apart, so that Korean and Chinese tables load only for text that needs them.
+// Tells writing systems apart, so that Korean and Chinese tables load only when needed.
 
 export const ASCII = /^[ -~]*$/;
 export const HANGUL = /[가-힣ㄱ-ㅣ\u1100-\u11ff]/;

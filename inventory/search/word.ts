@@ -2,9 +2,10 @@
 import { PRESET_WORDS } from '../categories';
 import type { FigureSummary } from '../figure';
 import { fold, numberKey } from './fold';
-import { categoryNeedle, numberStartNeedle, wordStartNeedle } from './keys';
+import { categoryNeedle, numberNeedle, numberStartNeedle, wordStartNeedle } from './keys';
 import { toInitials } from './korean';
 import { ASCII } from './scripts';
+import { letterBits, SIGNATURE_LENGTH } from './signature';
 
 export interface Word {
   typed: string;
@@ -17,6 +18,9 @@ export interface Word {
   anywhere: string[];
   /** The same, for starting one of the figure's words. */
   atStart: string[];
+  /** As signature bits. Both are zero unless the word has only the letters a to z. */
+  letters: number;
+  firstLetter: number;
 }
 
 export const KOREAN_INITIALS = /^[^ㅏ-ㅣ]*[ㄱ-ㅎ][^ㅏ-ㅣ]*$/;
@@ -29,11 +33,11 @@ export function readWord(typed: string): Word | null {
   const isInitials = KOREAN_INITIALS.test(folded);
   const reading = isInitials ? toInitials(folded) : folded.toUpperCase();
 
-  // As keystrokes, two consonants would match the end of one syllable and the start of the next.
-  const spellings = isInitials && /^[ㄱ-ㅎ]{2}/.test(folded) ? [] : [folded];
+  // Inside a word, two consonants would match the end of one syllable and the start of the next.
+  const spansSyllables = isInitials && /^[ㄱ-ㅎ]{2}/.test(folded);
+  const spellings = spansSyllables ? [] : [folded];
+  const onlyAtStart = spansSyllables ? [wordStartNeedle(folded)] : [];
   if (isInitials) spellings.push(reading);
-
-  const onlyAtStart = [];
   if (/[a-z]/.test(folded)) onlyAtStart.push(wordStartNeedle(reading));
   // `#0` and `#04` are on the way to `#042`, which is 42.
   if (number !== folded || /(^|\D)0$/.test(number)) {
@@ -42,10 +46,11 @@ export function readWord(typed: string): Word | null {
 
   // Only a preset's English label is stored.
   const presets = (how: 'includes' | 'startsWith') =>
-    ASCII.test(folded) || spellings[0] !== folded
+    ASCII.test(folded) || spansSyllables
       ? []
-      : PRESET_WORDS.search(folded, how).map(categoryNeedle);
+      : PRESET_WORDS.search(folded, how).map(({ name }) => categoryNeedle(name));
 
+  const signed = /^[a-z]+$/.test(folded) ? folded : '';
   return {
     typed,
     folded,
@@ -53,15 +58,23 @@ export function readWord(typed: string): Word | null {
     reading,
     anywhere: spellings.concat(onlyAtStart, presets('includes')),
     atStart: spellings.map(wordStartNeedle).concat(onlyAtStart, presets('startsWith')),
+    letters: letterBits(signed),
+    firstLetter: letterBits(signed.charAt(0)),
   };
 }
 
-/** Runs for every figure on a keystroke, so the usual one or two needles get no inner loop. */
+/** Runs for many figures on a keystroke, so the usual one or two needles get no inner loop. */
 export function includesAny(needles: readonly string[]): (figure: FigureSummary) => boolean {
-  const [first = '', second = ''] = needles;
-  if (needles.length === 1) return (figure) => figure.searchText.includes(first);
-  if (needles.length === 2) {
-    return ({ searchText }) => searchText.includes(first) || searchText.includes(second);
+  const from = SIGNATURE_LENGTH;
+  const first = needles[0];
+  const second = needles[1];
+  if (!first || needles.length > 2) {
+    return ({ searchText }) => needles.some((needle) => searchText.includes(needle, from));
   }
-  return ({ searchText }) => needles.some((needle) => searchText.includes(needle));
+  if (!second) return ({ searchText }) => searchText.includes(first, from);
+  return ({ searchText }) => searchText.includes(first, from) || searchText.includes(second, from);
+}
+
+export function hasNumberAmong(words: readonly Word[]): (figure: FigureSummary) => boolean {
+  return includesAny(words.map((word) => numberNeedle(word.number)));
 }

@@ -8,7 +8,7 @@ import { splitSyllables } from './scripts';
 
 /** The figures that hold a word in each field, as places in `WordIndex.figures`. */
 export interface Entry {
-  length: number;
+  word: string;
   inName: number[];
   inSeries: number[];
   /** For two words run together (`ironman`), the entries of both. */
@@ -83,12 +83,15 @@ export class WordIndex {
       if (entry && !found.has(entry)) found.set(entry, exact ? likeness / 2 : likeness);
     };
     const noteSlips = (slips: number, likeness: number) =>
-      this.tree.fuzzyGet(word, slips).forEach(([entry]) => note(entry, likeness));
+      this.tree.fuzzyGet(word, slips).forEach(([entry]) => {
+        // Any three letters are one slip from some short word.
+        if (word.length > 3 || entry.word.length > 3) note(entry, likeness);
+      });
 
     for (const swapped of swapsOf(word)) note(this.entries.get(swapped), LIKENESS.oneSlip);
-    if (word.length >= 4) noteSlips(1, LIKENESS.oneSlip);
+    noteSlips(1, LIKENESS.oneSlip);
     for (const entry of this.tree.atPrefix(word).values()) {
-      if (word.length > (entry.parts?.[0]?.length ?? 0)) note(entry, LIKENESS.begun);
+      if (word.length > (entry.parts?.[0]?.word.length ?? 0)) note(entry, LIKENESS.begun);
     }
     if (word.length >= 7 && found.size === 0) noteSlips(2, LIKENESS.twoSlips);
     return found;
@@ -97,7 +100,7 @@ export class WordIndex {
   private entryFor = (word: string): Entry => {
     let entry = this.entries.get(word);
     if (!entry) {
-      entry = { length: word.length, inName: [], inSeries: [] };
+      entry = { word, inName: [], inSeries: [] };
       this.entries.set(word, entry);
       this.tree.set(word, entry);
       if (this.remembered.size) this.remembered.clear();
@@ -118,7 +121,7 @@ export class WordIndex {
       const known =
         this.seriesEntries.get(series) ?? [...new Set(splitWords(series))].map(this.entryFor);
       this.seriesEntries.set(series, known);
-      known.forEach((entry) => entry.inSeries.push(place));
+      for (const entry of known) if (!entries.includes(entry)) entry.inSeries.push(place);
     }
     if (itemNumber) {
       const number = numberKey(itemNumber);
