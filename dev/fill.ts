@@ -1,7 +1,7 @@
 // Replaces the stored collection with the given records and their drawn pictures.
 import times from 'lodash/times';
 
-import type { Services } from '../device/services';
+import type { Services, SqlDatabase, SqlValue } from '../device/services';
 import type { Photo } from '../inventory/figure';
 import { openCollection } from '../storage/collection';
 import { writeDraft } from '../storage/draft';
@@ -41,13 +41,28 @@ function photosOf(
   return { photos, pictures: [...pictures.values()] };
 }
 
+/** A private window, which tests use, is very slow at reading and writing database pages. */
+const BULK_PRAGMAS = { cache_size: -500_000, journal_mode: 'MEMORY' };
+
+/** Puts the settings back afterwards, so that benchmarks time the app as it is. */
+async function inBulk(database: SqlDatabase, work: () => Promise<void>): Promise<void> {
+  let undo = '';
+  for (const [name, value] of Object.entries(BULK_PRAGMAS)) {
+    const [usual] = await database.getAllAsync<Record<string, SqlValue>>(`PRAGMA ${name}`, []);
+    undo += `PRAGMA ${name} = ${usual?.[name]};`;
+    await database.execAsync(`PRAGMA ${name} = ${value}`);
+  }
+  await work().finally(() => database.execAsync(undo));
+}
+
 /** The app must not be using the database meanwhile. */
 export async function fillCollection(
   services: Services,
   store: BlobStore,
   records: readonly FigureRecord[],
 ): Promise<void> {
-  const repository = await openSqliteRepository(await services.openDatabase());
+  const database = await services.openDatabase();
+  const repository = await openSqliteRepository(database);
   const rows = rowsOf(records, services);
   const { photos, pictures } = photosOf(records, rows.figures, services);
   const drawn = await Promise.all(
@@ -63,7 +78,7 @@ export async function fillCollection(
   // The old files all go in one step below, which is far quicker than one by one.
   const files = { ...services.files, remove: () => Promise.resolve() };
   const collection = await openCollection(repository, { ...services, files });
-  await collection.replaceAll({ ...rows, photos }, {});
+  await inBulk(database, () => collection.replaceAll({ ...rows, photos }, {}));
   await store.replaceAll(drawn.flat());
   writeDraft(services.settings, null);
 }
