@@ -2,12 +2,11 @@
 import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RADIUS, SPACE, WIDTH } from '../constants/layout';
 import { themedStyles } from '../hooks/useTheme';
 import { AppText } from './AppText';
-import { Overlay } from './Overlay';
+import { Overlay, useOverlayInsets } from './Overlay';
 import { Stack } from './Stack';
 
 interface Props {
@@ -19,7 +18,7 @@ interface Props {
 
 export function Dialog({ title, text, onClose, children }: Props) {
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
+  const insets = useOverlayInsets();
   return (
     <Overlay label={title} onClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>

@@ -3,20 +3,28 @@
 import { Portal, PortalProvider } from '@gorhom/portal';
 import { type Dispatch, type ReactNode, useEffect, useEffectEvent, useReducer } from 'react';
 import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
+import { type EdgeInsets, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { requiredContext } from '../hooks/requiredContext';
 
 const [CountContext, useCountOverlay] = requiredContext<Dispatch<number>>('Overlay');
 
+const [InsetsContext, useOverlayInsets] = requiredContext<EdgeInsets>('Overlay');
+
+/** The whole window's safe area, where the screen that opens an overlay may see only part of it. */
+export { useOverlayInsets };
+
 export function OverlayHost({ children }: { children: ReactNode }) {
   const [open, count] = useReducer((total: number, change: number) => total + change, 0);
   return (
     <CountContext value={count}>
-      <PortalProvider>
-        <View aria-hidden={open > 0} collapsable={false} style={styles.app}>
-          {children}
-        </View>
-      </PortalProvider>
+      <InsetsContext value={useSafeAreaInsets()}>
+        <PortalProvider>
+          <View aria-hidden={open > 0} collapsable={false} style={styles.app}>
+            {children}
+          </View>
+        </PortalProvider>
+      </InsetsContext>
     </CountContext>
   );
 }

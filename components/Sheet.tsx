@@ -8,13 +8,12 @@ import BottomSheet, {
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RADIUS, SPACE, WIDTH } from '../constants/layout';
 import { themedStyles } from '../hooks/useTheme';
 import { AppText } from './AppText';
 import { Button } from './Button';
-import { Overlay } from './Overlay';
+import { Overlay, useOverlayInsets } from './Overlay';
 import { Row } from './Stack';
 
 const SPRING = { damping: 40, stiffness: 500, mass: 0.8, overshootClamping: true };
@@ -33,7 +32,7 @@ interface Props {
 export function Sheet({ title, onClose, onClear, search, footer, children }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
+  const insets = useOverlayInsets();
   const { width, height } = useWindowDimensions();
   const room = height - insets.top - HEADROOM;
 

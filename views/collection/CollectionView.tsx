@@ -8,6 +8,7 @@ import { Button } from '../../components/Button';
 import { Canvas } from '../../components/Page';
 import { SearchField, type SearchHandle } from '../../components/SearchField';
 import { SPACE } from '../../constants/layout';
+import { useCategories } from '../../hooks/useCollection';
 import { useLookup } from '../../hooks/useLookup';
 import type { FigureFields } from '../../inventory/figure';
 import { type Facet, type Filters, NO_FILTERS } from '../../inventory/search/filters';
@@ -41,6 +42,10 @@ export function CollectionView({ selectedId, onOpen, onAdd, onSetSizes, ref }: P
   const [filters, setFilters] = useState(NO_FILTERS);
   const [openFacet, setOpenFacet] = useState<Facet | null>(null);
   const lookup = useLookup(query, filters);
+
+  const { categories } = useCategories();
+  const surviving = filters.category.filter((id) => categories.some((each) => each.id === id));
+  if (surviving.length < filters.category.length) setFilters({ ...filters, category: surviving });
 
   function browse(only: Partial<Filters>) {
     search.current?.clear();

@@ -3,10 +3,9 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '../../components/Button';
-import { Overlay } from '../../components/Overlay';
+import { Overlay, useOverlayInsets } from '../../components/Overlay';
 import { Row, Stack } from '../../components/Stack';
 import { ON_PHOTO } from '../../constants/colors';
 import { SPACE } from '../../constants/layout';
@@ -22,7 +21,7 @@ interface Props {
 
 export function Darkroom({ title, controls, notices, onClose, children }: Props) {
   const { t } = useTranslation();
-  const insets = useSafeAreaInsets();
+  const insets = useOverlayInsets();
   return (
     <Overlay label={title} onClose={onClose}>
       <StatusBar style="light" />
