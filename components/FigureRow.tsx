@@ -48,6 +48,15 @@ export const FigureRow = memo(function FigureRow({
           ),
         )
       : text;
+  const lines = largeText ? undefined : 3;
+  const worth = (
+    <Text style={[styles.value, !largeText && styles.trailing]}>
+      {figure.currentValue && format.money(figure.currentValue) + (figure.condition ? '\n' : '')}
+      {figure.condition && (
+        <Text style={styles.metadata}>{t(`condition.${figure.condition}`)}</Text>
+      )}
+    </Text>
+  );
 
   return (
     <Touchable
@@ -58,24 +67,18 @@ export const FigureRow = memo(function FigureRow({
     >
       <Thumbnail figure={figure} side={60} />
       <View style={styles.body}>
-        <View style={!largeText && styles.line}>
-          <Text numberOfLines={largeText ? undefined : 2} style={styles.name}>
-            {marked(figure.name)}
-          </Text>
-          {figure.currentValue !== null && (
-            <Text style={styles.value}>{format.money(figure.currentValue)}</Text>
-          )}
-        </View>
-        <View style={!largeText && styles.line}>
-          <Text numberOfLines={largeText ? undefined : 2} style={styles.series}>
+        <Text numberOfLines={lines} style={styles.name}>
+          {marked(figure.name)}
+        </Text>
+        {line !== '' && (
+          <Text numberOfLines={lines} style={styles.metadata}>
             {marked(line)}
           </Text>
-          {figure.condition && (
-            <Text style={styles.condition}>{t(`condition.${figure.condition}`)}</Text>
-          )}
-        </View>
+        )}
+        {largeText && worth}
         <Badges size={figure.size} variants={figure.variants} />
       </View>
+      {!largeText && worth}
     </Touchable>
   );
 });
@@ -84,10 +87,9 @@ const useStyles = themedStyles((colors) => ({
   row: { flexDirection: 'row', gap: SPACE.md, paddingHorizontal: SPACE.lg, paddingVertical: 10 },
   selected: { backgroundColor: colors.green.tint },
   body: { flex: 1, justifyContent: 'center' },
-  line: { flexDirection: 'row', justifyContent: 'space-between', gap: SPACE.sm },
-  name: { ...TYPE.heading, flexShrink: 1, color: colors.text },
+  name: { ...TYPE.heading, color: colors.text },
+  metadata: { ...TYPE.small, color: colors.muted },
   value: { ...TYPE.heading, flexShrink: 0, color: colors.text, fontVariant: ['tabular-nums'] },
-  series: { ...TYPE.small, flexShrink: 1, color: colors.muted },
-  condition: { ...TYPE.small, flexShrink: 0, color: colors.muted },
+  trailing: { textAlign: 'right' },
   mark: { color: colors.text, backgroundColor: colors.amber.pill },
 }));

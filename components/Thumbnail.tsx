@@ -1,11 +1,29 @@
-// A figure's first photo as a small rounded square, or its placeholder.
+// A figure's first photo as a rounded square. With no photo it is the motif at the figure's size,
+// or in close-up if it has none. Few elements, as every keystroke may redraw a screenful.
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Path, Svg } from 'react-native-svg';
 
+import type { Hue } from '../constants/colors';
 import { RADIUS } from '../constants/layout';
-import type { FigureSummary } from '../inventory/figure';
+import { MOTIF, SIZE_SCALE } from '../constants/motif';
+import { useColors } from '../hooks/useTheme';
+import type { FigureSummary, Size } from '../inventory/figure';
 import { PhotoImage } from './PhotoImage';
-import { hueForName, Placeholder } from './Placeholder';
+
+const HUES = ['green', 'purple', 'orange', 'blue', 'red', 'amber'] as const;
+
+/** Copies of one figure share a colour. */
+export function hueForName(name: string): Hue {
+  const sum = [...name].reduce((total, letter) => total + letter.charCodeAt(0), 0);
+  return HUES[sum % HUES.length]!;
+}
+
+function viewBoxFor(size: Size | null): string {
+  const side = size ? (1.16 * MOTIF.height) / SIZE_SCALE[size] : 0.92 * MOTIF.height;
+  const top = size ? MOTIF.height - 0.93 * side : -0.2 * side;
+  return `${(MOTIF.width - side) / 2} ${top} ${side} ${side}`;
+}
 
 export const Thumbnail = memo(function Thumbnail({
   figure,
@@ -14,12 +32,16 @@ export const Thumbnail = memo(function Thumbnail({
   figure: FigureSummary;
   side: number;
 }) {
+  const { tint, mid } = useColors()[hueForName(figure.name)];
   return (
-    <View style={[styles.frame, { width: side, height: side }]}>
+    <View aria-hidden style={[styles.frame, { width: side, height: side, backgroundColor: tint }]}>
       {figure.coverPath ? (
         <PhotoImage small path={figure.coverPath} />
       ) : (
-        <Placeholder hue={hueForName(figure.name)} size={figure.size} />
+        <Svg width={side} height={side} viewBox={viewBoxFor(figure.size)}>
+          <Path d={MOTIF.body + MOTIF.head} fill={mid} />
+          <Path d={MOTIF.eyes} fill={tint} />
+        </Svg>
       )}
     </View>
   );

@@ -1,6 +1,13 @@
 // The scrolling list of matches, which goes back to its top whenever the question changes.
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, useCallback, useLayoutEffect, useRef } from 'react';
+import {
+  type ReactElement,
+  useCallback,
+  useEffectEvent,
+  useLayoutEffect,
+  useRef,
+  useState,
+} from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -11,7 +18,11 @@ import type { FigureSummary } from '../../inventory/figure';
 import type { Filters } from '../../inventory/search/filters';
 
 const ADD_BUTTON_ROOM = 84;
+const DRAWN_AHEAD = 300;
+const SPARE_ROWS = 2;
 const FREE_POSITION = { disabled: true };
+
+const idOf = (figure: FigureSummary) => figure.id;
 
 interface Props {
   figures: readonly FigureSummary[];
@@ -29,9 +40,13 @@ export function FigureList({ figures, query, filters, selectedId, header, empty,
   const { sort } = useSettings().settings;
   const list = useRef<FlashListRef<FigureSummary>>(null);
 
-  useLayoutEffect(() => {
-    list.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [query, filters, sort]);
+  // At the top, where typing happens, only the rows in view are drawn, so that a key costs least.
+  const [scrolled, setScrolled] = useState(false);
+
+  const toTop = useEffectEvent(() => {
+    if (scrolled) list.current?.scrollToOffset({ offset: 0, animated: false });
+  });
+  useLayoutEffect(() => toTop(), [query, filters, sort]);
 
   const renderItem = useCallback(
     ({ item }: { item: FigureSummary }) => (
@@ -52,6 +67,10 @@ export function FigureList({ figures, query, filters, selectedId, header, empty,
         ref={list}
         data={figures}
         renderItem={renderItem}
+        keyExtractor={idOf}
+        drawDistance={scrolled ? DRAWN_AHEAD : 0}
+        maxItemsInRecyclePool={SPARE_ROWS}
+        onScroll={({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y > 0)}
         ListHeaderComponent={header}
         ListEmptyComponent={empty}
         maintainVisibleContentPosition={FREE_POSITION}

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Rect, Svg } from 'react-native-svg';
 
 import { MotifShape } from '../../components/Motif';
-import { hueForName } from '../../components/Placeholder';
+import { hueForName } from '../../components/Thumbnail';
 import { RADIUS } from '../../constants/layout';
 import { MOTIF, SIZE_SCALE } from '../../constants/motif';
 import { useColors } from '../../hooks/useTheme';
