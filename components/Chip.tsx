@@ -1,5 +1,5 @@
 // A pill that turns peach when it is on. Its touch target is taller than it looks.
-import { View } from 'react-native';
+import { ScrollView, View, type ViewProps } from 'react-native';
 
 import { RADIUS, SPACE } from '../constants/layout';
 import { themedStyles, useColors } from '../hooks/useTheme';
@@ -31,7 +31,25 @@ export function Chip({ label, active, icon, opensSheet, ...rest }: Props) {
   );
 }
 
+/** One line of chips that scrolls sideways, from edge to edge of the page. */
+export function ChipStrip({ style, children }: Pick<ViewProps, 'style' | 'children'>) {
+  const styles = useStyles();
+  return (
+    <ScrollView
+      horizontal
+      keyboardShouldPersistTaps="handled"
+      showsHorizontalScrollIndicator={false}
+      style={[styles.strip, style]}
+      contentContainerStyle={styles.chips}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
 const useStyles = themedStyles((colors) => ({
+  strip: { flexGrow: 0, flexShrink: 0 },
+  chips: { gap: SPACE.xs, paddingHorizontal: SPACE.lg, paddingVertical: SPACE.xs },
   target: { justifyContent: 'center', maxWidth: '100%', paddingVertical: SPACE.xs },
   pill: {
     flexDirection: 'row',

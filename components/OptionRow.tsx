@@ -1,6 +1,5 @@
 // One choice in a sheet, tinted and ticked when chosen.
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { SPACE } from '../constants/layout';
 import { useFormat } from '../hooks/useLocale';
@@ -9,6 +8,11 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Stack } from './Stack';
 import { Touchable } from './Touchable';
+
+const MARKS = {
+  one: { on: 'checkmark-circle', off: 'ellipse-outline' },
+  several: { on: 'checkbox', off: 'square-outline' },
+} as const;
 
 interface Props {
   label: string;
@@ -45,9 +49,11 @@ export function OptionRow({ label, detail, picture, count, chosen, several, onPr
           {format.count(count)}
         </AppText>
       )}
-      <View style={styles.tick}>
-        {chosen && <Icon name="checkmark" color={colors.green.accent} />}
-      </View>
+      <Icon
+        name={MARKS[several ? 'several' : 'one'][chosen ? 'on' : 'off']}
+        size={22}
+        color={chosen ? colors.green.accent : colors.gray.mid}
+      />
     </Touchable>
   );
 }
@@ -62,5 +68,4 @@ const useStyles = themedStyles((colors) => ({
     paddingVertical: SPACE.sm,
   },
   chosen: { backgroundColor: colors.green.tint },
-  tick: { width: 20 },
 }));

@@ -68,7 +68,10 @@ export function useOpenCollection() {
 }
 
 export function useShelf() {
-  return useSuspenseQuery(shelfQuery(useCollection())).data;
+  const { data, error, isFetching } = useSuspenseQuery(shelfQuery(useCollection()));
+  // An out-of-date shelf would give wrong answers, so a failed re-read is not passed over.
+  if (error && !isFetching) throw error;
+  return data;
 }
 
 export function useCategories() {

@@ -47,6 +47,7 @@ export function CollectionView({ selectedId, onOpen, onAdd, onSetSizes, ref }: P
   const surviving = filters.category.filter((id) => categories.some((each) => each.id === id));
   if (surviving.length < filters.category.length) setFilters({ ...filters, category: surviving });
 
+  const add = () => onAdd(fieldsFromQuery(query, lookup.answer));
   function browse(only: Partial<Filters>) {
     search.current?.clear();
     setFilters({ ...NO_FILTERS, ...only });
@@ -78,14 +79,25 @@ export function CollectionView({ selectedId, onOpen, onAdd, onSetSizes, ref }: P
         selectedId={selectedId}
         onOpen={onOpen}
         header={<ListHeader lookup={lookup} onShowHidden={() => setFilters(NO_FILTERS)} />}
-        empty={<NoMatches closest={lookup.closest} onClear={() => browse({})} onOpen={onOpen} />}
+        empty={
+          <NoMatches
+            closest={lookup.closest}
+            onClear={() => browse({})}
+            onAdd={
+              lookup.hasQuery && lookup.unfiltered.length + lookup.closest.length === 0
+                ? add
+                : undefined
+            }
+            onOpen={onOpen}
+          />
+        }
       />
       <Button
         testID="add"
         look="primary"
         icon="add"
         label={t('common.add')}
-        onPress={() => onAdd(fieldsFromQuery(query, lookup.answer))}
+        onPress={add}
         style={[styles.add, { right: insets.right + SPACE.lg, bottom: insets.bottom + SPACE.lg }]}
       />
       {openFacet && (

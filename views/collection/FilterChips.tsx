@@ -1,10 +1,8 @@
 // The row of filter chips. An active one names what it lets through.
 import { memo } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
 
-import { Chip } from '../../components/Chip';
+import { Chip, ChipStrip } from '../../components/Chip';
 import { dotted } from '../../components/figureLine';
-import { SPACE } from '../../constants/layout';
 import type { Facet, Filters } from '../../inventory/search/filters';
 import { useFacets } from './useFacets';
 
@@ -16,13 +14,7 @@ interface Props {
 export const FilterChips = memo(function FilterChips({ filters, onOpen }: Props) {
   const facets = useFacets();
   return (
-    <ScrollView
-      horizontal
-      keyboardShouldPersistTaps="handled"
-      showsHorizontalScrollIndicator={false}
-      style={styles.strip}
-      contentContainerStyle={styles.chips}
-    >
+    <ChipStrip>
       {(Object.keys(facets) as Facet[]).map((facet) => {
         const { title, choices } = facets[facet];
         const [first, ...others] = filters[facet];
@@ -40,11 +32,6 @@ export const FilterChips = memo(function FilterChips({ filters, onOpen }: Props)
           />
         );
       })}
-    </ScrollView>
+    </ChipStrip>
   );
-});
-
-const styles = StyleSheet.create({
-  strip: { flexGrow: 0, flexShrink: 0 },
-  chips: { gap: SPACE.xs, paddingHorizontal: SPACE.lg, paddingVertical: SPACE.xs },
 });

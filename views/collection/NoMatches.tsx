@@ -12,10 +12,12 @@ import type { FigureSummary } from '../../inventory/figure';
 interface Props {
   closest: readonly FigureSummary[];
   onClear: () => void;
+  /** Here too, as the keyboard hides the floating button. */
+  onAdd?: () => void;
   onOpen: (id: string) => void;
 }
 
-export function NoMatches({ closest, onClear, onOpen }: Props) {
+export function NoMatches({ closest, onClear, onAdd, onOpen }: Props) {
   const { t } = useTranslation();
   return (
     <>
@@ -31,11 +33,15 @@ export function NoMatches({ closest, onClear, onOpen }: Props) {
       {closest.map((figure, place) => (
         <FigureRow key={place} testID="closest-row" figure={figure} onOpen={onOpen} />
       ))}
+      {onAdd && (
+        <Button icon="add" label={t('collection.addThis')} onPress={onAdd} style={styles.add} />
+      )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
   line: { paddingHorizontal: SPACE.lg, paddingTop: SPACE.sm },
+  add: { alignSelf: 'flex-start', margin: SPACE.lg },
   verdict: { fontSize: 18, lineHeight: 24 },
 });

@@ -98,7 +98,7 @@ export function EditorView({ onCancel, onSaved, onAddAnother, onOpenDuplicate, .
         first={
           <>
             <IdentityFields
-              control={control}
+              form={editor.form}
               autoFocus={!start.stored && !start.draft && !start.prefill?.name}
             />
             <DuplicateBanner control={control} id={editor.id} onOpen={onOpenDuplicate} />

@@ -1,45 +1,54 @@
 // Name, series and number, with the series already in use offered as the collector types.
 import { useState } from 'react';
-import { useController } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { Chip } from '../../components/Chip';
+import { Chip, ChipStrip } from '../../components/Chip';
 import { SPACE } from '../../constants/layout';
 import { useShelf } from '../../hooks/useCollection';
-import type { EditorControl } from '../../hooks/useEditor';
+import type { Editor, EditorControl } from '../../hooks/useEditor';
 import { suggestSeries } from '../../inventory/search/series';
 import { FieldPair } from './FieldPair';
 import { FormText } from './FormText';
 
-export function IdentityFields({
-  control,
-  autoFocus,
-}: {
-  control: EditorControl;
-  autoFocus: boolean;
-}) {
+export function IdentityFields({ form, autoFocus }: { form: Editor['form']; autoFocus: boolean }) {
+  const { control } = form;
   const [suggesting, setSuggesting] = useState(false);
   const [picks, setPicks] = useState(0);
   const stopSuggesting = () => setSuggesting(false);
+  const leadsTo = (next: 'series' | 'itemNumber') =>
+    ({
+      autoCapitalize: 'words',
+      enterKeyHint: 'next',
+      submitBehavior: 'submit',
+      onSubmitEditing: () => form.setFocus(next),
+    }) as const;
+
+  function pick(series: string) {
+    form.setValue('series', series);
+    form.clearErrors('series');
+    form.setFocus('itemNumber');
+    setPicks(picks + 1);
+  }
 
   return (
     <>
       <FormText
+        {...leadsTo('series')}
         control={control}
         name="name"
         testID="name"
-        autoCapitalize="words"
         autoFocus={autoFocus}
         onFocus={stopSuggesting}
       />
       <FieldPair ratio={2.1}>
         <FormText
           key={picks}
+          {...leadsTo('itemNumber')}
           control={control}
           name="series"
           testID="series"
-          autoCapitalize="words"
           onFocus={() => setSuggesting(true)}
         />
         <FormText
@@ -51,55 +60,36 @@ export function IdentityFields({
           onFocus={stopSuggesting}
         />
       </FieldPair>
-      {suggesting && (
-        <SeriesSuggestions
-          control={control}
-          onPicked={() => {
-            setPicks(picks + 1);
-            stopSuggesting();
-          }}
-        />
-      )}
+      {suggesting && <SeriesSuggestions control={control} onPick={pick} />}
     </>
   );
 }
 
 function SeriesSuggestions({
   control,
-  onPicked,
+  onPick,
 }: {
   control: EditorControl;
-  onPicked: () => void;
+  onPick: (series: string) => void;
 }) {
   const { t } = useTranslation();
-  const { value, onChange } = useController({ control, name: 'series' }).field;
-  const suggestions = suggestSeries(useShelf(), value).filter((series) => series !== value);
+  const suggestions = suggestSeries(useShelf(), useWatch({ control, name: 'series' }));
   return (
     suggestions.length > 0 && (
-      <ScrollView
-        horizontal
-        keyboardShouldPersistTaps="handled"
-        showsHorizontalScrollIndicator={false}
-        style={styles.strip}
-        contentContainerStyle={styles.chips}
-      >
+      <ChipStrip style={styles.strip}>
         {suggestions.map((series) => (
           <Chip
             key={series}
             label={series}
             aria-label={t('editor.useSeries', { series })}
-            onPress={() => {
-              onChange(series);
-              onPicked();
-            }}
+            onPress={() => onPick(series)}
           />
         ))}
-      </ScrollView>
+      </ChipStrip>
     )
   );
 }
 
 const styles = StyleSheet.create({
-  strip: { flexGrow: 0, marginVertical: -SPACE.sm },
-  chips: { gap: 6 },
+  strip: { marginVertical: -SPACE.md, marginHorizontal: -SPACE.lg },
 });

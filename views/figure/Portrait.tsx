@@ -19,16 +19,16 @@ export function Portrait({
   height: number;
 }) {
   const colors = useColors();
-  const { fill, mid, solid } = colors[hueForName(figure.name)];
+  const { tint, soft, mid } = colors[hueForName(figure.name)];
   const shelfTop = height * 0.86;
   const scale = ((shelfTop * 0.88) / MOTIF.height) * (figure.size ? SIZE_SCALE[figure.size] : 1.3);
   // With no size, it looks over the shelf from behind and so suggests no height.
   const feet = figure.size ? shelfTop + 1 : shelfTop + 32 * scale;
 
   return (
-    <View style={[styles.frame, { backgroundColor: fill }]}>
+    <View style={[styles.frame, { backgroundColor: tint }]}>
       <Svg width={width} height={height} aria-hidden>
-        <MotifShape x={width / 2} y={feet} scale={scale} head={mid} body={solid} eyes={fill} />
+        <MotifShape x={width / 2} y={feet} scale={scale} head={mid} body={soft} eyes={tint} />
         <Rect y={shelfTop} width={width} height={height} fill={colors.orange.pill} />
       </Svg>
     </View>
