@@ -8,7 +8,7 @@ function scriptOf(text: string) {
   return HAN.test(text) ? 'han' : 'other';
 }
 
-export interface Glossary<Meaning> {
+interface Glossary<Meaning> {
   meaningOf: (folded: string) => Meaning | null;
   /** The meanings of the entries that start with, or include, this text. */
   search: (folded: string, how: 'startsWith' | 'includes') => Meaning[];

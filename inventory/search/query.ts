@@ -7,7 +7,7 @@ import { variantNeedle } from './keys';
 import { VARIANT_WORDS } from './variants';
 import { readWord, type Word } from './word';
 
-export type Trait = Size | Variant;
+type Trait = Size | Variant;
 
 /** Size or variant wording. It matches a figure that has the trait, or holds the words. */
 export interface Phrase {
