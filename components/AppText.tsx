@@ -40,7 +40,7 @@ export function AppText({
 }
 
 const useStyles = themedStyles((colors) => ({
-  ...mapValues(TYPE, (face) => ({ ...face, color: colors.text, flexShrink: 1 })),
+  ...mapValues(TYPE, (face) => ({ ...face, color: colors.text, flexShrink: 1, minWidth: 0 })),
   muted: { color: colors.muted },
   centered: { textAlign: 'center' },
   numeric: { fontVariant: ['tabular-nums'] },

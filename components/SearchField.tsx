@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { RADIUS, SPACE } from '../constants/layout';
+import { useLayout } from '../hooks/useLayout';
 import { themedStyles, useColors } from '../hooks/useTheme';
 import { Icon } from './Icon';
 import { Input, type InputHandle } from './Input';
@@ -25,6 +26,7 @@ export function SearchField({ label, onChangeText, testID, ref }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const colors = useColors();
+  const { largeText } = useLayout();
   const input = useRef<InputHandle>(null);
   const [filled, setFilled] = useState(false);
 
@@ -47,7 +49,7 @@ export function SearchField({ label, onChangeText, testID, ref }: Props) {
         testID={testID}
         role="searchbox"
         aria-label={label}
-        placeholder={label}
+        placeholder={largeText ? t('common.search') : label}
         autoCapitalize="none"
         enterKeyHint="search"
         onChangeText={report}

@@ -58,8 +58,9 @@ export function Sheet({ title, onClose, onClear, search, footer, children }: Pro
               { paddingBottom: insets.bottom + SPACE.sm },
             ]}
           >
-            <Row gap="lg" style={styles.header}>
-              <AppText variant="title" role="heading" style={styles.title}>
+            <Row gap="md" style={styles.header}>
+              {' '}
+              <AppText variant="subtitle" role="heading" style={styles.title}>
                 {title}
               </AppText>
               {onClear && <Button look="link" label={t('common.clear')} onPress={onClear} />}

@@ -15,7 +15,7 @@ const face = (fontFamily: keyof typeof FONTS, fontSize: number, lineHeight: numb
 export const TYPE = {
   display: face('Inter_700Bold', 28, 34),
   title: face('Inter_700Bold', 22, 28),
-  total: face('Inter_700Bold', 20, 26),
+  subtitle: face('Inter_700Bold', 20, 26),
   heading: face('Inter_700Bold', 16, 21),
   action: face('Inter_600SemiBold', 15, 20),
   body: face('Inter_500Medium', 16, 22),

@@ -15,6 +15,7 @@ export const en = {
     deleteNamed: 'Delete “{{name}}”?',
     done: 'Done',
     save: 'Save',
+    search: 'Search',
     tryAgain: 'Try again',
     working: 'Working…',
     notSet: 'Not set',

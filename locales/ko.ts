@@ -16,6 +16,7 @@ export const ko: Messages = {
     deleteNamed: '‘{{name}}’ 삭제할까요?',
     done: '완료',
     save: '저장',
+    search: '검색',
     tryAgain: '다시 시도',
     working: '처리 중…',
     notSet: '미지정',

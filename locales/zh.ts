@@ -16,6 +16,7 @@ export const zh: Messages = {
     deleteNamed: '删除“{{name}}”？',
     done: '完成',
     save: '保存',
+    search: '搜索',
     tryAgain: '重试',
     working: '处理中…',
     notSet: '未设置',

@@ -22,7 +22,7 @@ export function NoMatches({ closest, onClear, onAdd, onOpen }: Props) {
   return (
     <>
       <Row spread wrap style={styles.line}>
-        <AppText variant="heading" role="heading" style={styles.verdict}>
+        <AppText variant="subtitle" role="heading">
           {t('collection.nothing')}
         </AppText>
         <Button label={t('collection.clearFilters')} onPress={onClear} />
@@ -43,5 +43,4 @@ export function NoMatches({ closest, onClear, onAdd, onOpen }: Props) {
 const styles = StyleSheet.create({
   line: { paddingHorizontal: SPACE.lg, paddingTop: SPACE.sm },
   add: { alignSelf: 'flex-start', margin: SPACE.lg },
-  verdict: { fontSize: 18, lineHeight: 24 },
 });

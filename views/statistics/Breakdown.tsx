@@ -9,6 +9,7 @@ import { Stack } from '../../components/Stack';
 import { Touchable } from '../../components/Touchable';
 import type { Hue } from '../../constants/colors';
 import { SPACE } from '../../constants/layout';
+import { useLayout } from '../../hooks/useLayout';
 import { useFormat } from '../../hooks/useLocale';
 
 interface Props<Key> {
@@ -29,6 +30,7 @@ export function Breakdown<Key extends string | null>({
   const { t } = useTranslation();
   const format = useFormat();
   const most = Math.max(...shares.map(({ count }) => count));
+  const labelWidth = { width: useLayout().largeText ? '56%' : '32%' } as const;
   const countWidth = { minWidth: format.count(most).length * 10 };
   return (
     <Card title={title}>
@@ -40,7 +42,7 @@ export function Breakdown<Key extends string | null>({
             onPress={() => onBrowse(key)}
             style={styles.row}
           >
-            <AppText variant="small" style={styles.label}>
+            <AppText variant="small" style={labelWidth}>
               {labelOf(key)}
             </AppText>
             <Stack grow>
@@ -59,6 +61,6 @@ export function Breakdown<Key extends string | null>({
 const styles = StyleSheet.create({
   rows: { marginVertical: -SPACE.sm },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
-  label: { width: '32%' },
+
   count: { flexShrink: 0, textAlign: 'right' },
 });

@@ -35,7 +35,7 @@ export function Totals({ total: { count, value, cost, gain, gainCount } }: { tot
         {label}
       </AppText>
       {typeof content === 'string' ? (
-        <AppText variant="total" numeric>
+        <AppText variant="subtitle" numeric>
           {content}
         </AppText>
       ) : (
@@ -53,7 +53,7 @@ export function Totals({ total: { count, value, cost, gain, gainCount } }: { tot
         'total-gain',
         dotted(t('figure.gain'), gain?.percent && format.percent(gain.percent)),
         <>
-          <GainText amountOnly variant="total" gain={gain} />
+          <GainText amountOnly variant="subtitle" gain={gain} />
           {gain && gainCount < count && (
             <AppText variant="caption" muted>
               {t('collection.someOf', { shown: gainCount, count })}

@@ -37,7 +37,7 @@ export function ImportSummary({ fileName, plan, columnsLeftOut, addOwned, onAddO
         <AppText variant="small" muted>
           {fileName}
         </AppText>
-        <AppText variant="total">{headline}</AppText>
+        <AppText variant="subtitle">{headline}</AppText>
       </Announced>
       {plan.newCategories.length > 0 && (
         <AppText variant="small">
