@@ -9,45 +9,25 @@ import { useLayout } from '../hooks/useLayout';
 import { useFormat } from '../hooks/useLocale';
 import { themedStyles } from '../hooks/useTheme';
 import type { FigureSummary } from '../inventory/figure';
-import { markMatches } from '../inventory/search/marks';
 import { Badges } from './Badges';
 import { figureLine } from './figureLine';
+import { Marked } from './Marked';
 import { Thumbnail } from './Thumbnail';
 import { Touchable } from './Touchable';
 
 interface Props {
   figure: FigureSummary;
-  /** The words to mark in the row's text. */
-  query?: string;
   selected?: boolean;
   testID: string;
   onOpen: (id: string) => void;
 }
 
-export const FigureRow = memo(function FigureRow({
-  figure,
-  query,
-  selected,
-  testID,
-  onOpen,
-}: Props) {
+export const FigureRow = memo(function FigureRow({ figure, selected, testID, onOpen }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const format = useFormat();
   const { largeText } = useLayout();
   const line = figureLine(figure);
-  const marked = (text: string) =>
-    query
-      ? markMatches(text, query).map((part, index) =>
-          part.marked ? (
-            <Text key={index} style={styles.mark}>
-              {part.text}
-            </Text>
-          ) : (
-            part.text
-          ),
-        )
-      : text;
   const lines = largeText ? undefined : 3;
   const worth = (
     <Text style={[styles.value, !largeText && styles.trailing]}>
@@ -68,11 +48,11 @@ export const FigureRow = memo(function FigureRow({
       <Thumbnail figure={figure} side={60} />
       <View style={styles.body}>
         <Text numberOfLines={lines} style={styles.name}>
-          {marked(figure.name)}
+          <Marked text={figure.name} />
         </Text>
         {line !== '' && (
           <Text numberOfLines={lines} style={styles.metadata}>
-            {marked(line)}
+            <Marked text={line} />
           </Text>
         )}
         {largeText && worth}
@@ -91,5 +71,4 @@ const useStyles = themedStyles((colors) => ({
   metadata: { ...TYPE.small, color: colors.muted },
   value: { ...TYPE.heading, flexShrink: 0, color: colors.text, fontVariant: ['tabular-nums'] },
   trailing: { textAlign: 'right' },
-  mark: { color: colors.text, backgroundColor: colors.amber.pill },
 }));

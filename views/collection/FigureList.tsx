@@ -12,6 +12,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { FigureRow } from '../../components/FigureRow';
+import { QueryContext } from '../../components/Marked';
 import { useSettings } from '../../hooks/useSettings';
 import { themedStyles } from '../../hooks/useTheme';
 import type { FigureSummary } from '../../inventory/figure';
@@ -53,31 +54,33 @@ export function FigureList({ figures, query, filters, selectedId, header, empty,
       <FigureRow
         testID="figure-row"
         figure={item}
-        query={query}
+
         selected={item.id === selectedId}
         onOpen={onOpen}
       />
     ),
-    [query, selectedId, onOpen],
+    [selectedId, onOpen],
   );
 
   return (
     <View style={styles.sheet}>
-      <FlashList
-        ref={list}
-        data={figures}
-        renderItem={renderItem}
-        keyExtractor={idOf}
-        drawDistance={scrolled ? DRAWN_AHEAD : 0}
-        maxItemsInRecyclePool={SPARE_ROWS}
-        onScroll={({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y > 0)}
-        ListHeaderComponent={header}
-        ListEmptyComponent={empty}
-        maintainVisibleContentPosition={FREE_POSITION}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        contentContainerStyle={{ paddingBottom: bottom + ADD_BUTTON_ROOM }}
-      />
+      <QueryContext value={query}>
+        <FlashList
+          ref={list}
+          data={figures}
+          renderItem={renderItem}
+          keyExtractor={idOf}
+          drawDistance={scrolled ? DRAWN_AHEAD : 0}
+          maxItemsInRecyclePool={SPARE_ROWS}
+          onScroll={({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y > 0)}
+          ListHeaderComponent={header}
+          ListEmptyComponent={empty}
+          maintainVisibleContentPosition={FREE_POSITION}
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="on-drag"
+          contentContainerStyle={{ paddingBottom: bottom + ADD_BUTTON_ROOM }}
+        />
+      </QueryContext>
     </View>
   );
 }
