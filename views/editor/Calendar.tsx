@@ -1,41 +1,55 @@
-// A month of days to pick from. The header is ours, as the library's speaks only English.
+// A month of days to pick from. It works on plain dates, so no time zone can shift the day.
 import dayjs from 'dayjs';
 import { useCalendars } from 'expo-localization';
-import { useState } from 'react';
+import chunk from 'lodash/chunk';
+import times from 'lodash/times';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import DateTimePicker from 'react-native-ui-datepicker';
+import { View } from 'react-native';
 
+import { Announced } from '../../components/Announced';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import type { IconName } from '../../components/Icon';
-import { Row } from '../../components/Stack';
+import { Touchable } from '../../components/Touchable';
 import { RADIUS, SPACE, TOUCH } from '../../constants/layout';
-import { TYPE } from '../../constants/typography';
 import { useFormat } from '../../hooks/useLocale';
-import { useColors } from '../../hooks/useTheme';
-import { localDay, startOfDay } from '../../inventory/dates';
+import { themedStyles } from '../../hooks/useTheme';
+import { localDay } from '../../inventory/dates';
 import type { PlainDate } from '../../inventory/figure';
 
 const STEPS = { previousYear: -12, previousMonth: -1, nextMonth: 1, nextYear: 12 };
+/** Always six, so that the sheet keeps its height from month to month. */
+const WEEKS = 6;
+
+const namesIn = (language: string) => ({
+  month: new Intl.DateTimeFormat(language, { year: 'numeric', month: 'long' }),
+  weekday: new Intl.DateTimeFormat(language, { weekday: 'narrow' }),
+  day: new Intl.DateTimeFormat(language, { year: 'numeric', month: 'long', day: 'numeric' }),
+});
 
 interface Props {
   value: PlainDate | null;
-  latest: PlainDate;
+  today: PlainDate;
   onChange: (day: PlainDate) => void;
 }
 
-export function Calendar({ value, latest, onChange }: Props) {
+export function Calendar({ value, today, onChange }: Props) {
   const { t } = useTranslation();
-  const colors = useColors();
+  const styles = useStyles();
   const { language } = useFormat();
-  const [{ firstWeekday }] = useCalendars();
-  const lastMonth = dayjs(latest).startOf('month');
+  const names = useMemo(() => namesIn(language), [language]);
+  const weekStart = (useCalendars()[0].firstWeekday ?? 1) - 1;
+  const lastMonth = dayjs(today).startOf('month');
   const [month, setMonth] = useState(
-    value && value < latest ? dayjs(value).startOf('month') : lastMonth,
+    value && value < today ? dayjs(value).startOf('month') : lastMonth,
   );
-  // The library shows the month of the date that it is given, so it always gets one.
-  const chosenHere = value !== null && month.isSame(value, 'month');
+  const lead = (month.day() - weekStart + 7) % 7;
+  const weeks = chunk(
+    times(WEEKS * 7, (place) => month.add(place - lead, 'day').toDate()),
+    7,
+  );
+  const title = names.month.format(month.toDate());
 
   const stepper = (step: keyof typeof STEPS, icon: IconName) => (
     <Button
@@ -43,7 +57,7 @@ export function Calendar({ value, latest, onChange }: Props) {
       iconOnly
       icon={icon}
       label={t(`calendar.${step}`)}
-      disabled={STEPS[step] > 0 && !month.isBefore(lastMonth)}
+      disabled={STEPS[step] > 0 && !month.isBefore(lastMonth, 'month')}
       onPress={() => {
         const next = month.add(STEPS[step], 'month');
         setMonth(next.isAfter(lastMonth) ? lastMonth : next);
@@ -51,44 +65,65 @@ export function Calendar({ value, latest, onChange }: Props) {
     />
   );
 
+  function cell(date: Date) {
+    const day = localDay(date);
+    if (date.getMonth() !== month.month()) return <View key={day} style={styles.cell} />;
+    return (
+      <Touchable
+        key={day}
+        role="radio"
+        aria-checked={day === value}
+        aria-label={names.day.format(date)}
+        disabled={day > today}
+        onPress={() => onChange(day)}
+        style={[styles.cell, day === today && styles.today, day === value && styles.chosen]}
+      >
+        <AppText style={day === value && styles.chosenText}>{date.getDate()}</AppText>
+      </Touchable>
+    );
+  }
+
   return (
     <View style={styles.calendar}>
-      <Row style={styles.header}>
+      <View style={styles.line}>
         {stepper('previousYear', 'play-back-outline')}
         {stepper('previousMonth', 'chevron-back')}
-        <AppText variant="heading" centered aria-live="polite" style={styles.month}>
-          {month.toDate().toLocaleDateString(language, { year: 'numeric', month: 'long' })}
-        </AppText>
+        <Announced text={title} style={styles.cell}>
+          <AppText variant="heading" centered>
+            {title}
+          </AppText>
+        </Announced>
         {stepper('nextMonth', 'chevron-forward')}
         {stepper('nextYear', 'play-forward-outline')}
-      </Row>
-      <DateTimePicker
-        key={month.valueOf()}
-        mode="single"
-        hideHeader
-        locale={language}
-        firstDayOfWeek={(firstWeekday ?? 1) - 1}
-        date={chosenHere ? startOfDay(value) : month.toDate()}
-        maxDate={dayjs(latest).endOf('day').toDate()}
-        onChange={({ date }) => onChange(localDay(dayjs(date).toDate()))}
-        styles={{
-          day: { minHeight: TOUCH, borderRadius: RADIUS.md },
-          day_label: { ...TYPE.body, color: colors.text },
-          weekday_label: { ...TYPE.label, color: colors.muted },
-          today: { borderWidth: 1, borderColor: colors.blue.accent },
-          disabled_label: { opacity: 0.3 },
-          ...(chosenHere && {
-            selected: { backgroundColor: colors.blue.accent },
-            selected_label: { color: colors.onAccent },
-          }),
-        }}
-      />
+      </View>
+      <View aria-hidden style={styles.line}>
+        {weeks[0]?.map((date) => (
+          <AppText key={date.getDay()} variant="label" muted centered style={styles.weekday}>
+            {names.weekday.format(date)}
+          </AppText>
+        ))}
+      </View>
+      {weeks.map((week, index) => (
+        <View key={index} style={styles.line}>
+          {week.map(cell)}
+        </View>
+      ))}
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  calendar: { gap: SPACE.sm, paddingHorizontal: SPACE.md },
-  header: { gap: 0 },
-  month: { flex: 1 },
-});
+const useStyles = themedStyles((colors) => ({
+  calendar: { paddingHorizontal: SPACE.md },
+  line: { flexDirection: 'row', alignItems: 'center' },
+  weekday: { flex: 1, paddingVertical: SPACE.xs },
+  cell: {
+    flex: 1,
+    minHeight: TOUCH,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.md,
+  },
+  today: { backgroundColor: colors.blue.tint },
+  chosen: { backgroundColor: colors.blue.accent },
+  chosenText: { color: colors.onAccent },
+}));

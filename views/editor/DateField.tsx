@@ -49,7 +49,7 @@ export function DateField({ control }: { control: EditorControl }) {
           onClear={value ? () => choose(null) : undefined}
           footer={<Button label={t('calendar.today')} onPress={() => choose(today)} />}
         >
-          <Calendar value={value} latest={today} onChange={choose} />
+          <Calendar value={value} today={today} onChange={choose} />
         </Sheet>
       )}
     </>
