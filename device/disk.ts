@@ -1,10 +1,7 @@
 // Tells a full disk from other failures. The file library has no error code for it.
 import { Paths } from 'expo-file-system';
 
-import { NoSpaceError } from './errors';
-
-/** Both systems refuse writes before they report zero, and the database needs room to save too. */
-const RESERVE_BYTES = 16 * 1024 * 1024;
+import { NoSpaceError, RESERVE_BYTES } from './errors';
 
 /** Null when iOS cannot tell, which the library's types leave out. */
 export function freeBytes(): number | null {

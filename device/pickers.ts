@@ -35,23 +35,10 @@ async function pickFile(temporary: TemporaryFiles): Promise<PickedFile | null> {
 }
 
 export function createPickers(temporary: TemporaryFiles): Pickers {
-  let isOpen = false;
-
-  /** A second picker would throw, so the second tap of a double tap counts as cancelled. */
-  async function unlessOpen<Choice>(pick: () => Promise<Choice>, cancelled: Choice) {
-    if (isOpen) return cancelled;
-    isOpen = true;
-    try {
-      return await pick();
-    } finally {
-      isOpen = false;
-    }
-  }
-
   return {
-    photos: () => unlessOpen(pickPhotos, []),
+    photos: pickPhotos,
     interruptedPhotos: async () => chosenUris(await getPendingResultAsync().catch(() => null)),
     releasePhoto: (uri) => temporary.remove(uri),
-    file: () => unlessOpen(() => pickFile(temporary), null),
+    file: () => pickFile(temporary),
   };
 }

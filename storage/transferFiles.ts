@@ -1,5 +1,5 @@
 // The temporary files of exports, backups and restores, and the room that they need.
-import { NoSpaceError } from '../device/errors';
+import { NoSpaceError, RESERVE_BYTES } from '../device/errors';
 import type { FileStore } from '../device/services';
 import { localDay } from '../inventory/dates';
 import type { StorageServices } from './context';
@@ -7,9 +7,6 @@ import type { StorageServices } from './context';
 /** Emptied at every launch. */
 export const TRANSFER_FOLDER = 'transfer';
 const OUTBOX = `${TRANSFER_FOLDER}/out`;
-
-/** The systems report more free space than an app may use. */
-const SPACE_MARGIN = 20 * 1024 * 1024;
 
 /** Never fails: whatever stays is removed at the next launch. */
 export function removeTemporary(files: FileStore, path: string): Promise<void> {
@@ -31,5 +28,5 @@ export async function nextExportPath(services: StorageServices, title: string, e
 
 export async function requireSpace(files: FileStore, bytes: number): Promise<void> {
   const free = await files.freeBytes();
-  if (free !== null && free < bytes + SPACE_MARGIN) throw new NoSpaceError();
+  if (free !== null && free < bytes + RESERVE_BYTES) throw new NoSpaceError();
 }
