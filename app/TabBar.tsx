@@ -1,7 +1,7 @@
 // Draws the tab bar or the side rail. Both grow with the text size.
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { Platform, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '../components/AppText';
@@ -14,6 +14,8 @@ import type { TabRoutes } from './routes';
 
 const ICONS = { Collection: 'albums', Statistics: 'stats-chart', Settings: 'settings' } as const;
 const LABEL_WIDTH = 64;
+/** VoiceOver has no word for a tab. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 export function useRailWidth(): number {
   const { fontScale } = useWindowDimensions();
@@ -24,10 +26,10 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const colors = useColors();
-  const { split } = useLayout();
+  const { rail } = useLayout();
   const { top, bottom, left } = useSafeAreaInsets();
   const width = useRailWidth();
-  const frame = split
+  const frame = rail
     ? [styles.rail, { width, paddingTop: top + SPACE.md, paddingLeft: left + SPACE.sm }]
     : [styles.bar, { paddingBottom: bottom }];
 
@@ -40,9 +42,9 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
         return (
           <Touchable
             key={key}
-            role="tab"
+            role={TAB_ROLE}
             aria-selected={active}
-            style={[styles.tab, split ? active && styles.active : styles.third]}
+            style={[styles.tab, rail ? active && styles.active : styles.third]}
             onPress={() => {
               navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
               if (!active) navigation.navigate(name, undefined, { merge: true });
@@ -52,7 +54,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
             <AppText
               variant={active ? 'badge' : 'caption'}
               centered
-              color={active && split ? colors.blue.ink : color}
+              color={active && rail ? colors.blue.ink : color}
             >
               {t(`tab.${tab}`)}
             </AppText>

@@ -15,24 +15,24 @@ const Tab = createBottomTabNavigator<TabRoutes>();
 
 /** Tells a tab's content which edge, and how much width, the bar has already taken. */
 function BesideBar({ children }: { children: ReactNode }) {
-  const { split } = useLayout();
+  const { rail } = useLayout();
   const railWidth = useRailWidth();
   const insets = useSafeAreaInsets();
-  const remaining = useMemo(() => ({ ...insets, [split ? 'left' : 'bottom']: 0 }), [insets, split]);
+  const remaining = useMemo(() => ({ ...insets, [rail ? 'left' : 'bottom']: 0 }), [insets, rail]);
   return (
     <SafeAreaInsetsContext value={remaining}>
-      <BesideContext value={split ? railWidth : 0}>{children}</BesideContext>
+      <BesideContext value={rail ? railWidth : 0}>{children}</BesideContext>
     </SafeAreaInsetsContext>
   );
 }
 
 export function Tabs() {
-  const { split } = useLayout();
+  const { rail } = useLayout();
   return (
     <Tab.Navigator
       tabBar={(props) => <TabBar {...props} />}
       screenLayout={({ children }) => <BesideBar>{children}</BesideBar>}
-      screenOptions={{ headerShown: false, tabBarPosition: split ? 'left' : 'bottom' }}
+      screenOptions={{ headerShown: false, tabBarPosition: rail ? 'left' : 'bottom' }}
     >
       <Tab.Screen name="Collection" component={CollectionScreen} />
       <Tab.Screen name="Statistics" component={StatisticsScreen} />

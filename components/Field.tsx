@@ -2,6 +2,7 @@
 import type { ReactNode } from 'react';
 
 import { useColors } from '../hooks/useTheme';
+import { Announced } from './Announced';
 import { AppText } from './AppText';
 import { Stack } from './Stack';
 
@@ -20,9 +21,11 @@ export function Field({ label, error, children }: Props) {
       </AppText>
       {children}
       {!!error && (
-        <AppText variant="label" role="alert" aria-live="polite" color={colors.red.accent}>
-          {error}
-        </AppText>
+        <Announced role="alert" text={`${label}. ${error}`}>
+          <AppText variant="label" color={colors.red.accent}>
+            {error}
+          </AppText>
+        </Announced>
       )}
     </Stack>
   );

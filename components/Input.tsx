@@ -1,7 +1,7 @@
 // The bare text box behind every field. It is uncontrolled, because writing text back into a
 // phone's box breaks Korean and Chinese composition. To replace its text, give it a new key.
 import { type ComponentRef, type Ref, useState } from 'react';
-import { TextInput, type TextInputProps } from 'react-native';
+import { TextInput, type TextInputProps, useWindowDimensions } from 'react-native';
 
 import { SPACE, TOUCH } from '../constants/layout';
 import { TYPE } from '../constants/typography';
@@ -10,7 +10,27 @@ import { themedStyles, useColors } from '../hooks/useTheme';
 export type InputHandle = ComponentRef<typeof TextInput>;
 export type InputProps = Omit<TextInputProps, 'value' | 'style'> & { ref?: Ref<InputHandle> };
 
-export function Input({ defaultValue, ...rest }: InputProps) {
+export function Input({ defaultValue, onChangeText, ...rest }: InputProps) {
+  const { scheme } = useColors();
+  const { fontScale } = useWindowDimensions();
+  const [text, setText] = useState(defaultValue || null);
+  if (text === null) return <NativeBox {...rest} onChangeText={onChangeText} />;
+  // A phone puts a box's first text back when its colour or text size changes, so one that began
+  // with text starts afresh from what it holds by then.
+  return (
+    <NativeBox
+      key={`${scheme} ${fontScale}`}
+      {...rest}
+      defaultValue={text}
+      onChangeText={(typed) => {
+        setText(typed);
+        onChangeText?.(typed);
+      }}
+    />
+  );
+}
+
+function NativeBox({ defaultValue, ...rest }: InputProps) {
   const styles = useStyles();
   const colors = useColors();
   const [initialText] = useState(defaultValue);

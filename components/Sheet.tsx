@@ -73,7 +73,11 @@ export function Sheet({ title, onClose, onClear, search, footer, children }: Pro
               />
             </Row>
             {search && <View style={styles.part}>{search}</View>}
-            <ScrollView keyboardShouldPersistTaps="handled" keyboardDismissMode="on-drag">
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              keyboardDismissMode="on-drag"
+              contentContainerStyle={!!search && { paddingBottom: height / 2 }}
+            >
               {children}
             </ScrollView>
             {footer && <View style={styles.part}>{footer}</View>}

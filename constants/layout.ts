@@ -5,8 +5,8 @@ export const RADIUS = { badge: 6, sm: 10, md: 12, lg: 16, xl: 20 };
 export const TOUCH = 44;
 
 export const WIDTH = {
-  /** The window has a side rail, and the list beside the figure. */
-  split: 720,
+  /** The tabs become a side rail. */
+  rail: 720,
   /** A page's content is set in two columns. */
   columns: 620,
   list: 392,

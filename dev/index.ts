@@ -1,6 +1,7 @@
 // The browser entry. `/?sample` opens a separate sample collection, and `/?insets` adds the safe
 // area of a phone with a notch (or of any device: `/?insets=top,right,bottom,left`).
 import { registerRootComponent } from 'expo';
+import { enableScreens } from 'react-native-screens';
 
 import { browserServices } from './browserServices';
 import { fillCollection } from './fill';
@@ -46,4 +47,6 @@ window.figshelf = {
   sql: async (statements) => (await services.openDatabase()).execAsync(statements),
 };
 
+// As on a phone, where it is the default: tabs that are not showing leave the view tree.
+enableScreens();
 registerRootComponent(Stage);

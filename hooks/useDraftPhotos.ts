@@ -69,9 +69,11 @@ export function useDraftPhotos(initial: DraftPhoto[]) {
     change: (edit: (list: DraftPhoto[]) => DraftPhoto[]) =>
       update(({ list }) => ({ list: edit(list) })),
     clearFailures: () => update(() => ({ failures: [] })),
-    lastFailure: () => latest.current.failures.at(-1),
-    /** The photos, once those still being scaled are done. */
-    settled: () => work.current.queue.then(() => latest.current.list),
+    now: () => latest.current,
+    /** Waits until no photo is being scaled. */
+    async settled() {
+      while (latest.current.waiting > 0) await work.current.queue;
+    },
   };
 }
 

@@ -35,7 +35,7 @@ export function useEditor({ stored, prefill, draft }: EditorStart) {
     form: formFromFields(stored?.figure ?? prefill ?? {}, marks),
     photos: stored?.photos ?? [],
   }));
-  const finished = useRef(false);
+  const phase = useRef<'editing' | 'writing' | 'finished'>('editing');
   const photos = useDraftPhotos(draft?.photos ?? start.photos);
   const form = useForm<FigureForm, unknown, FigureFields>({
     defaultValues: draft?.form ?? start.form,
@@ -46,25 +46,28 @@ export function useEditor({ stored, prefill, draft }: EditorStart) {
     },
   });
 
-  const hasChanges = () =>
-    !finished.current &&
-    (photos.waiting > 0 ||
-      !isEqual(
-        [form.getValues(), arrangement(photos.list)],
-        [start.form, arrangement(start.photos)],
-      ));
+  function hasChanges() {
+    const { list, waiting } = photos.now();
+    return (
+      waiting > 0 ||
+      !isEqual([form.getValues(), arrangement(list)], [start.form, arrangement(start.photos)])
+    );
+  }
 
-  /** Call before anything that may have the system kill the app, such as the photo picker. */
-  const keepDraft = () =>
-    drafts.write({ id: start.id, isNew: !stored, form: form.getValues(), photos: photos.list });
-
-  const syncDraft = useEffectEvent(() => {
-    if (hasChanges()) keepDraft();
-    else if (!finished.current) drafts.write(null);
-  });
-  useEffect(() => syncDraft(), [photos.list]);
+  function storeDraft(needed = hasChanges()) {
+    if (phase.current === 'finished') return;
+    const current = {
+      id: start.id,
+      isNew: !stored,
+      form: form.getValues(),
+      photos: photos.now().list,
+    };
+    drafts.write(needed ? current : null);
+  }
+  const onChange = useEffectEvent(() => storeDraft());
+  useEffect(() => onChange(), [photos.list, photos.waiting]);
   useEffect(
-    () => form.subscribe({ formState: { values: true }, callback: () => syncDraft() }),
+    () => form.subscribe({ formState: { values: true }, callback: () => onChange() }),
     [form],
   );
 
@@ -73,25 +76,43 @@ export function useEditor({ stored, prefill, draft }: EditorStart) {
     if (draft) void services.pickers.interruptedPhotos().then((uris) => addPhotos(uris));
   }, [draft, services]);
 
+  /** For a visit to another app, such as the photo picker, behind which this one may be killed. */
+  function whileAway(visit: () => Promise<void>) {
+    storeDraft(true);
+    return visit().finally(() => storeDraft());
+  }
+
   function finish() {
-    if (finished.current) return;
-    finished.current = true;
+    if (phase.current === 'finished') return;
+    phase.current = 'finished';
     drafts.write(null);
     photos.close();
   }
 
-  /** Answers whether the figure was saved; if not, the form shows why. */
+  /** Answers whether the figure was saved. If a field stood in the way, the form shows why. */
   async function save(): Promise<boolean> {
-    if (finished.current) return false;
+    let saved = false;
+    // The collector can go on typing, or discard everything, during this wait.
+    await photos.settled();
     await form.handleSubmit(async (fields) => {
-      await saveFigure.mutateAsync({ id: start.id, fields, photos: await photos.settled() });
+      if (phase.current !== 'editing') return;
+      phase.current = 'writing';
+      await saveFigure
+        .mutateAsync({ id: start.id, fields, photos: photos.now().list })
+        .finally(() => (phase.current = 'editing'));
       finish();
+      saved = true;
     })();
-    services.haptic(finished.current ? 'success' : 'warning');
-    return finished.current;
+    services.haptic(saved ? 'success' : 'warning');
+    return saved;
   }
 
-  return { id: start.id, form, photos, hasChanges, keepDraft, save, discard: finish };
+  function mayLeave() {
+    if (phase.current === 'writing') return 'no';
+    return phase.current === 'editing' && hasChanges() ? 'ask' : 'yes';
+  }
+
+  return { id: start.id, form, photos, mayLeave, whileAway, save, discard: finish };
 }
 
 export type Editor = ReturnType<typeof useEditor>;

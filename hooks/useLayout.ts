@@ -5,10 +5,18 @@ import { type LayoutChangeEvent, useWindowDimensions } from 'react-native';
 import { WIDTH } from '../constants/layout';
 
 const LARGE_TEXT_SCALE = 1.3;
+/** Taller than a phone on its side, which keeps its screens when it is turned. */
+const TABLET_HEIGHT = 500;
 
 export function useLayout() {
-  const { width, fontScale } = useWindowDimensions();
-  return { split: width >= WIDTH.split, largeText: fontScale >= LARGE_TEXT_SCALE };
+  const { width, height, fontScale } = useWindowDimensions();
+  const rail = width >= WIDTH.rail;
+  return {
+    rail,
+    /** The figure stands beside the list. */
+    split: rail && height >= TABLET_HEIGHT,
+    largeText: fontScale >= LARGE_TEXT_SCALE,
+  };
 }
 
 /** A view's width, and its `onLayout`. A hidden view keeps the width that it had. */

@@ -21,6 +21,7 @@ function useWrite<Input, Result extends ShelfChange>(
         shelfQuery(collection).queryKey,
         (shelf) => shelf && patchShelf(shelf, change),
       );
+      await client.cancelQueries({ queryKey: ['statistics'] });
       void client.invalidateQueries({ queryKey: ['statistics'] });
       if (changes === 'categories') await client.invalidateQueries(categoriesQuery(collection));
       // A deleted figure stays drawn while its screen slides away.

@@ -236,7 +236,7 @@ export const en = {
     exportHint: 'A list for an insurer or for Excel',
     backUp: 'Back up',
     noBackup: 'No backup yet',
-    lastBackup: 'Last backup: {{date}}',
+    lastBackup: 'Last backup: {{date}}, if you saved its file',
     restore: 'Restore a backup',
     restoreHint: 'Replaces everything here',
     restoreTitle: 'Restore this backup?',

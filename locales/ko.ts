@@ -226,7 +226,7 @@ export const ko: Messages = {
     exportHint: '보험 제출용, 엑셀용 목록',
     backUp: '백업하기',
     noBackup: '아직 백업하지 않았어요',
-    lastBackup: '마지막 백업: {{date}}',
+    lastBackup: '마지막 백업: {{date}} (파일을 저장한 경우)',
     restore: '백업 복원',
     restoreHint: '백업 파일의 내용으로 모두 교체',
     restoreTitle: '이 백업을 복원할까요?',

@@ -221,7 +221,7 @@ export const zh: Messages = {
     exportHint: '可用于投保或在 Excel 中查看',
     backUp: '备份',
     noBackup: '尚未备份',
-    lastBackup: '上次备份：{{date}}',
+    lastBackup: '上次备份：{{date}}（如已保存文件）',
     restore: '恢复备份',
     restoreHint: '用备份文件替换全部内容',
     restoreTitle: '恢复这份备份？',

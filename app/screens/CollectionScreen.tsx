@@ -1,29 +1,15 @@
 // The Collection tab: the list, with the selected figure beside it when the window is wide.
-import { useCallback, useEffect, useMemo, useRef } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
 import { Keyboard } from 'react-native';
 
 import { useShelf } from '../../hooks/useCollection';
 import { useLayout } from '../../hooks/useLayout';
-import { useSettings } from '../../hooks/useSettings';
-import { NO_FILTERS } from '../../inventory/search/filters';
-import { lookUp } from '../../inventory/search/lookup';
+import { usePaneFigureId } from '../../hooks/usePaneFigureId';
 import { type CollectionHandle, CollectionView } from '../../views/collection/CollectionView';
 import { EmptyCollection } from '../../views/collection/EmptyCollection';
 import { FigureView } from '../../views/figure/FigureView';
 import type { TabProps } from '../routes';
 import { SplitPanes } from '../SplitPanes';
-
-/** The figure for the pane: the selected one while it exists, or else the first in order. */
-function usePaneFigureId(selectedId: string | undefined) {
-  const { split } = useLayout();
-  const shelf = useShelf();
-  const { sort } = useSettings().settings;
-  return useMemo(() => {
-    if (!split) return undefined;
-    if (selectedId && shelf.figures.some(({ id }) => id === selectedId)) return selectedId;
-    return lookUp(shelf, { query: '', filters: NO_FILTERS, sort }).matches[0]?.id;
-  }, [split, shelf, sort, selectedId]);
-}
 
 export function CollectionScreen({ navigation, route }: TabProps<'Collection'>) {
   const { selectedId, browse } = route.params ?? {};

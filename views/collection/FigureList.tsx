@@ -23,8 +23,6 @@ const DRAWN_AHEAD = 300;
 const SPARE_ROWS = 2;
 const FREE_POSITION = { disabled: true };
 
-const idOf = (figure: FigureSummary) => figure.id;
-
 interface Props {
   figures: readonly FigureSummary[];
   query: string;
@@ -69,7 +67,7 @@ export function FigureList({ figures, query, filters, selectedId, header, empty,
           ref={list}
           data={figures}
           renderItem={renderItem}
-          keyExtractor={idOf}
+
           drawDistance={scrolled ? DRAWN_AHEAD : 0}
           maxItemsInRecyclePool={SPARE_ROWS}
           onScroll={({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y > 0)}

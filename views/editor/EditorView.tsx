@@ -1,6 +1,6 @@
 // The form for adding or editing a figure.
 import { useTranslation } from 'react-i18next';
-import { type ScrollViewProps, StyleSheet } from 'react-native';
+import { Keyboard, type ScrollViewProps, StyleSheet } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { AppText } from '../../components/AppText';
@@ -57,8 +57,10 @@ export function EditorView({ onCancel, onSaved, onAddAnother, onOpenDuplicate, .
   }
   const save = (another: boolean) =>
     action.run(async () => {
+      // A field that has the focus already would not scroll into view to show its error.
+      Keyboard.dismiss();
       if (!(await editor.save())) return;
-      const failure = editor.photos.lastFailure();
+      const failure = editor.photos.now().failures.at(-1);
       if (failure) toast(t(`photos.${failure}`));
       else if (another) toast(t('editor.added', { name: editor.form.getValues('name') }));
       if (another) addAnother();
@@ -101,11 +103,15 @@ export function EditorView({ onCancel, onSaved, onAddAnother, onOpenDuplicate, .
               form={editor.form}
               autoFocus={!start.stored && !start.draft && !start.prefill?.name}
             />
-            <DuplicateBanner control={control} id={editor.id} onOpen={onOpenDuplicate} />
+            <DuplicateBanner
+              control={control}
+              id={editor.id}
+              onOpen={(id) => !action.busy && onOpenDuplicate(id)}
+            />
             <SizeField control={control} />
             <CategoryField control={control} />
             <ConditionField control={control} />
-            <PhotosField photos={editor.photos} beforeLeaving={editor.keepDraft} />
+            <PhotosField photos={editor.photos} whileAway={editor.whileAway} />
           </>
         }
         second={

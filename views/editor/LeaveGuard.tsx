@@ -14,9 +14,10 @@ export function LeaveGuard({ editor }: { editor: Editor }) {
   useEffect(
     () =>
       navigation.addListener('beforeRemove', (event) => {
-        if (!editor.hasChanges()) return editor.discard();
+        const answer = editor.mayLeave();
+        if (answer === 'yes') return editor.discard();
         event.preventDefault();
-        setHeldBack(event.data.action);
+        if (answer === 'ask') setHeldBack(event.data.action);
       }),
     [navigation, editor],
   );

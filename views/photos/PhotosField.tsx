@@ -14,17 +14,17 @@ import { Field } from '../../components/Field';
 import { Stack } from '../../components/Stack';
 import { useAction } from '../../hooks/useAction';
 import type { DraftPhotos } from '../../hooks/useDraftPhotos';
+import type { Editor } from '../../hooks/useEditor';
 import { useServices } from '../../hooks/useServices';
 import { CameraOverlay } from './CameraOverlay';
 import { PhotoStrip } from './PhotoStrip';
 
 interface Props {
   photos: DraftPhotos;
-  /** Called before another app comes to the front, when the system may kill this one. */
-  beforeLeaving: () => void;
+  whileAway: Editor['whileAway'];
 }
 
-export function PhotosField({ photos, beforeLeaving }: Props) {
+export function PhotosField({ photos, whileAway }: Props) {
   const { t } = useTranslation();
   const services = useServices();
   const action = useAction();
@@ -46,10 +46,9 @@ export function PhotosField({ photos, beforeLeaving }: Props) {
   }, [camera, services]);
 
   const leaveFor = (visit: () => Promise<void>) => () =>
-    action.run(async () => {
-      beforeLeaving();
+    action.run(() => {
       photos.clearFailures();
-      await visit();
+      return whileAway(visit);
     });
 
   return (

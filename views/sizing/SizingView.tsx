@@ -23,6 +23,9 @@ import { useShelf } from '../../hooks/useCollection';
 import { useSetSize } from '../../hooks/useWrites';
 import type { Size } from '../../inventory/figure';
 
+/** The tapped card stays lit this long, so that a double tap cannot size the next figure too. */
+const SHOWN_MS = 250;
+
 export function SizingView({ onDone }: { onDone: () => void }) {
   const { t } = useTranslation();
   const shelf = useShelf();
@@ -32,6 +35,7 @@ export function SizingView({ onDone }: { onDone: () => void }) {
   const [queue] = useState(() => shelf.figures.filter((figure) => !figure.size));
   /** One for each figure passed so far; null is a skip. */
   const [answers, setAnswers] = useState<(Size | null)[]>([]);
+  const [tapped, setTapped] = useState<Size | null>(null);
   const [previous, figure] = [queue[answers.length - 1], queue[answers.length]];
   const lastAnswer = answers.at(-1);
   const skipped = answers.filter((size) => !size).length;
@@ -39,7 +43,13 @@ export function SizingView({ onDone }: { onDone: () => void }) {
 
   const answer = (size: Size | null) =>
     action.run(async () => {
-      if (figure && size) await setSize.mutateAsync({ id: figure.id, size });
+      if (figure && size) {
+        setTapped(size);
+        const shown = new Promise((done) => setTimeout(done, SHOWN_MS));
+        await Promise.all([setSize.mutateAsync({ id: figure.id, size }), shown]).finally(() =>
+          setTapped(null),
+        );
+      }
       setAnswers([...answers, size]);
     });
   const undo = () =>
@@ -106,7 +116,7 @@ export function SizingView({ onDone }: { onDone: () => void }) {
             </Announced>
             <SizeSuggestion name={figure.name} chosen={null} onAccept={answer} />
           </Card>
-          <SizePicker value={null} height={96} onChange={answer} />
+          <SizePicker value={tapped} height={96} onChange={answer} />
         </>
       ) : (
         <EmptyState
