@@ -33,6 +33,8 @@ module.exports = defineConfig(
           ],
         },
       ],
+      // Text comes from locales/, and a stray space outside a Text is an error on a phone.
+      'react/jsx-no-literals': ['error', { noStrings: true, ignoreProps: true }],
       'no-restricted-globals': ['error', 'window', 'document', 'localStorage', 'crypto', 'Buffer'],
       'no-restricted-properties': [
         'error',

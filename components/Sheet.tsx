@@ -59,7 +59,6 @@ export function Sheet({ title, onClose, onClear, search, footer, children }: Pro
             ]}
           >
             <Row gap="md" style={styles.header}>
-              {' '}
               <AppText variant="subtitle" role="heading" style={styles.title}>
                 {title}
               </AppText>

@@ -11,7 +11,7 @@ import { useColors } from '../hooks/useTheme';
 import type { FigureSummary, Size } from '../inventory/figure';
 import { PhotoImage } from './PhotoImage';
 
-const HUES = ['blue', 'purple', 'orange', 'green', 'amber'] as const;
+const HUES = ['purple', 'blue', 'green', 'orange'] as const;
 
 /** Copies of one figure share a colour. */
 export function hueForName(name: string): Hue {
