@@ -1,7 +1,6 @@
 // The browser entry. `/?sample` opens a separate sample collection, and `/?insets` adds the safe
 // area of a phone with a notch (or of any device: `/?insets=top,right,bottom,left`).
 import { registerRootComponent } from 'expo';
-import { enableScreens } from 'react-native-screens';
 
 import { browserServices } from './browserServices';
 import { fillCollection } from './fill';
@@ -10,6 +9,7 @@ import { withSample } from './sample/withSample';
 import { createStage } from './stage';
 import { createBlobStore } from './standIns/blobStore';
 import { setDiskFull } from './standIns/files';
+import { hideCoveredTabs } from './standIns/screens';
 
 declare global {
   interface Window {
@@ -47,6 +47,5 @@ window.figshelf = {
   sql: async (statements) => (await services.openDatabase()).execAsync(statements),
 };
 
-// As on a phone, where it is the default: tabs that are not showing leave the view tree.
-enableScreens();
+hideCoveredTabs();
 registerRootComponent(Stage);

@@ -97,7 +97,7 @@ export function SizingView({ onDone }: { onDone: () => void }) {
               </AppText>
               {previous && lastAnswer && (
                 <AppText variant="label" muted numberOfLines={1}>
-                  {`${previous.name} → ${t(`size.${lastAnswer}`)}`}
+                  {dotted(previous.name, t(`size.${lastAnswer}`))}
                 </AppText>
               )}
             </Row>
