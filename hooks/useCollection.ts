@@ -14,6 +14,7 @@ import { openSqliteRepository } from '../storage/sqliteRepository';
 import { requiredContext } from './requiredContext';
 import { useFormat } from './useLocale';
 import { useServices } from './useServices';
+import { useSettings } from './useSettings';
 
 export const [CollectionContext, useCollection] = requiredContext<Collection>('Collection');
 
@@ -50,6 +51,7 @@ export const categoriesQuery = (collection: Collection) =>
 export function useOpenCollection() {
   const services = useServices();
   const client = useQueryClient();
+  const { reload } = useSettings();
   return useQuery({
     queryKey: ['collection'],
     // Opened once: `static` keeps it out of invalidations.
@@ -58,6 +60,8 @@ export function useOpenCollection() {
     async queryFn() {
       const repository = await openSqliteRepository(await services.openDatabase());
       const collection = await openCollection(repository, services);
+      // Opening finishes a restore that was cut short, which may bring its settings with it.
+      reload();
       await Promise.all([
         client.fetchQuery(shelfQuery(collection)),
         client.fetchQuery(categoriesQuery(collection)),
