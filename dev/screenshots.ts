@@ -6,9 +6,11 @@ import { type Page, test } from '@playwright/test';
 import { visitScenes } from '../test/browser/scenes';
 
 async function shoot(page: Page, file: string) {
-  await page.waitForFunction(() =>
-    [...document.images].every((image) => image.complete || !image.checkVisibility()),
-  );
+  await page.waitForFunction(() => {
+    const images = [...document.images];
+    for (const image of images) image.loading = 'eager';
+    return images.every((image) => image.complete);
+  });
   await page.screenshot({ path: `${file}.png`, animations: 'disabled' });
 }
 

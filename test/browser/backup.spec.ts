@@ -12,7 +12,7 @@ test('a backup brings back figures, photos, history and settings', async ({ app,
   await app.confirm('£');
   await expect(ui.text('No backup yet')).toBeVisible();
   const backup = await app.shareFile('backUp');
-  await expect(ui.text(/^Last backup: /)).toBeVisible();
+  await expect(ui.text(/^Last backup: .+, if you saved its file$/)).toBeVisible();
 
   await app.load([{ ...OWL, photos: 1 }]);
   await app.openSetting('Currency symbol');

@@ -1,4 +1,5 @@
 // Unsaved work: it is guarded on the way out, outlives the app, and leaves nothing when discarded.
+import { stallFileReads } from './support/faults';
 import { picture } from './support/files';
 import { RANGER } from './support/records';
 import { expect, test } from './support/test';
@@ -89,4 +90,35 @@ test('photo edits wait for Save', async ({ app, page, ui }) => {
   await app.save();
   await expect(ui.id('photo-caption')).toHaveText('1/1');
   await expect.poll(() => app.photoFiles()).toEqual(added);
+});
+
+test('Discard while Save is waiting for photos leaves nothing', async ({ app, page, ui }) => {
+  await app.open();
+  await app.startAdding({ name: 'Paper Fox' });
+  const photo = await picture(page);
+  const resume = await stallFileReads(page);
+  await app.addPhotos(photo);
+  await expect(ui.progress()).toBeVisible();
+  await ui.id('save').click();
+  await app.discard();
+  await resume();
+
+  // A later figure with a photo of its own is saved after all the abandoned work has ended.
+  await app.startAdding({ name: 'Paper Crane' });
+  await app.addPhotos(photo);
+  await expect(ui.id('strip-photo')).toHaveCount(1);
+  await app.save();
+  await expect.poll(() => app.photoFiles()).toHaveLength(2);
+  await page.reload();
+  await app.expectRows(['Paper Crane']);
+});
+
+test('typed text stays when the system turns dark', async ({ app, page, ui }) => {
+  const typed = { name: 'Park Warden', series: '', notes: 'Repainted' };
+  await app.open([RANGER]);
+  await app.startEditing(RANGER.name);
+  await app.fill(typed);
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await expect(ui.id('name')).toHaveCSS('color', 'rgb(238, 238, 238)');
+  await app.expectFields(typed);
 });

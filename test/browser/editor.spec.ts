@@ -78,7 +78,7 @@ test('the category picker finds a category or creates it', async ({ app, ui }) =
   await app.startAdding({ name: 'Wool Baron' });
   await app.openSheet('Category: Other');
   await ui.searchBox().fill('영화');
-  await expect(ui.radio()).toHaveText(['Movies']);
+  await expect(ui.radio()).toHaveText([/^Movies/]);
   await expect(ui.button(/^Create/)).toBeHidden();
 
   await ui.searchBox().fill(' Board games ');
@@ -99,6 +99,7 @@ test('Series suggests those already used', async ({ app, ui }) => {
   await expect(ui.button(/^Use series/)).toHaveText(['Deep Dungeon']);
   await app.tap('Use series Deep Dungeon');
   await expect(ui.id('series')).toHaveValue('Deep Dungeon');
+  await expect(ui.id('item-number')).toBeFocused();
   await app.save();
   await expect(ui.text('Deep Dungeon · Other')).toBeVisible();
 });

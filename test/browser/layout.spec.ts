@@ -1,6 +1,6 @@
 // Moving between phone and tablet layouts, and keeping clear of the system's bars.
 import { VIEWPORTS } from './support/devices';
-import { OWL, RANGER, THREE } from './support/records';
+import { GOLEM, OWL, RANGER, THREE } from './support/records';
 import { expect, test } from './support/test';
 import { boxOf } from './support/touch';
 
@@ -34,6 +34,39 @@ test('resizing keeps the query, the selection and the draft', async ({ app, page
   await app.backToList();
   await expect(ui.id('search')).toHaveValue('trail');
   await app.expectRows([RANGER.name, OWL.name]);
+});
+
+test('turning a phone keeps an open viewer or dialog', async ({ app, page, ui }) => {
+  await app.open([{ ...RANGER, photos: 2 }]);
+  await app.openFigure(RANGER.name);
+  await app.tap(/^View photo 1/);
+  await app.tap('Next photo');
+  await expect(ui.dialog('Photo 2 of 2')).toBeVisible();
+  await page.setViewportSize({ width: 844, height: 390 });
+  await expect
+    .poll(() => boxOf(page.getByTestId('zoomable-photo').last()))
+    .toMatchObject({ x: 0, width: 844 });
+  await app.confirm('Close');
+  await expect(page.getByLabel('View photo 2')).toBeInViewport({ ratio: 0.6 });
+  await expect(ui.id('search'), 'there is no list beside the figure').toBeHidden();
+
+  await app.tap('Update value');
+  await ui.field('Current value').fill('55');
+  await page.setViewportSize(VIEWPORTS.phone);
+  await app.confirm('Save');
+  await expect(ui.id('value-card')).toContainText(/Current value\s*\$55\.00/);
+});
+
+test('the pane keeps its figure when a new value moves it down the list', async ({
+  app,
+  page,
+  ui,
+}) => {
+  await page.setViewportSize(VIEWPORTS.tablet);
+  await app.open(THREE);
+  await app.updateValue('1');
+  await app.expectRows([RANGER.name, OWL.name, GOLEM.name]);
+  await expect(ui.heading(GOLEM.name)).toBeVisible();
 });
 
 test('controls stay inside the safe area', { tag: '@tablet' }, async ({ app, ui, viewport }) => {

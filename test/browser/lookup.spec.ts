@@ -57,7 +57,7 @@ test('Add is filled in from the query', async ({ app, ui }) => {
   await app.tap('Cancel');
 
   await app.search('Paper Fox #12');
-  await app.startAdding();
+  await app.tap('New figure from this search');
   await expect(ui.id('name')).toHaveValue('Paper Fox');
   await expect(ui.id('item-number')).toHaveValue('12');
 });
@@ -121,6 +121,20 @@ test('a search from far down a long list starts at its top', async ({ app, page,
   await expect(top).toBeHidden();
   await app.search('robot');
   await expect(top).toBeInViewport();
+});
+
+test('a key that lands while rows are being measured breaks nothing', async ({ app, ui }) => {
+  await app.open(THREE);
+  await app.search('zzqx');
+  await ui.id('search').evaluate(async (box) => {
+    box.select();
+    document.execCommand('delete');
+    await new Promise((measured) => new ResizeObserver(measured).observe(box));
+    await scheduler.postTask(() => document.execCommand('insertText', false, 'owl'), {
+      priority: 'user-blocking',
+    });
+  });
+  await app.expectRows([OWL.name]);
 });
 
 test('Korean is found at every step of its composition', async ({ app, context, page, ui }) => {

@@ -52,13 +52,13 @@ test('the currency symbol relabels amounts and is remembered', async ({ app, pag
   await expect(ui.alert()).toHaveText('Enter a symbol.');
   await app.answerPrompt('R$');
   await app.goTo('Collection');
-  await expect(ui.text('R$40.00')).toBeVisible();
+  await expect(ui.id('figure-row')).toContainText('R$40.00');
 
   await app.openSetting('Currency symbol');
   await app.confirm('₩');
   await expect(ui.button(/^Currency symbol · ₩/)).toBeVisible();
   await page.reload();
-  await expect(ui.text('₩40')).toBeVisible();
+  await expect(ui.id('result-count')).toHaveText('1 figure · ₩40');
 });
 
 test('About states privacy, data loss and independence', async ({ app, ui }) => {

@@ -57,3 +57,23 @@ test('a figure links to its other sizes', { tag: '@tablet' }, async ({ app, ui }
   await expect(ui.link('Jumbo ×1')).toBeVisible();
   await expect(ui.id('size-card')).toContainText('4 in · 10 cm');
 });
+
+test.describe('with the clock held', () => {
+  test.use({ now: '2025-03-01T12:00:00Z' });
+
+  test('a double tap in the size flow sizes one figure', async ({ app, now, page, ui }) => {
+    await app.open([{ name: 'Ant' }, { name: 'Bee' }]);
+    await app.goTo('Statistics');
+    await app.tap('2 figures need a size');
+    await expect(ui.id('sizing-name')).toHaveText('Ant');
+    await page.clock.pauseAt(now);
+    await ui.radio(/^Jumbo/).click();
+    await expect(ui.radio(/^Jumbo/)).toBeChecked();
+    await ui.radio(/^Jumbo/).click();
+    await page.clock.resume();
+
+    await expect(ui.id('sizing-name')).toHaveText('Bee');
+    await app.tap('Back');
+    await expect(ui.button('1 figure needs a size')).toBeVisible();
+  });
+});

@@ -16,7 +16,7 @@ test('swipes and buttons turn the photos, and the carousel follows', async ({ ap
   await fingers.swipe(shifted(centre, 120), -240);
   await expect(ui.id('photo-caption')).toHaveText('Box front · 2/3');
 
-  await page.getByLabel('View photo 2').tap();
+  await page.getByLabel('View photo 2').click();
   await expect(ui.dialog('Photo 2 of 3')).toContainText('Box front');
   await app.tap('Previous photo');
   await expect(ui.dialog('Photo 1 of 3')).toBeVisible();

@@ -42,7 +42,7 @@ export const pickers: Tour = async ({ app, page, scene, t, ui }) => {
   await app.confirm(t('common.close'));
 
   await app.openSheet(t('field.purchaseDate'));
-  await app.confirm('9');
+  await ui.radio().nth(8).click();
   await app.openSheet(t('field.purchaseDate'));
   await scene('date', ui.dialog());
   await page.reload();

@@ -11,6 +11,8 @@ import * as settingsTours from './settings';
 import type { Scene } from './tour';
 
 const TOURS = { ...collectionTours, ...editorTours, ...settingsTours };
+/** Between them, these show the rail, the pane beside the list and the pages in two columns. */
+const TABLET_TOURS = [TOURS.empty, TOURS.extremes, TOURS.figure];
 const NOW = '2025-06-18T12:00:00Z';
 
 type Theme = keyof typeof PALETTES;
@@ -45,23 +47,27 @@ export function visitScenes(
   test.use({ now: NOW });
 
   for (const [title, tour] of Object.entries(TOURS)) {
-    test(title, async ({ app, page, t, ui, watchdog }) => {
-      test.slow();
-      const themes: Theme[] = ['light', 'dark'];
-      async function scene(name: string, subject: Locator, length?: 'long') {
-        await subject.first().scrollIntoViewIfNeeded();
-        for (const theme of themes) {
-          await showIn(page, theme);
-          await visit(
-            page,
-            { name: `${title}-${name}`, subject: subject.first(), long: !!length },
-            theme,
-          );
+    test(
+      title,
+      { tag: TABLET_TOURS.includes(tour) ? '@tablet' : [] },
+      async ({ app, page, t, ui, watchdog }) => {
+        test.slow();
+        const themes: Theme[] = ['light', 'dark'];
+        async function scene(name: string, subject: Locator, length?: 'long') {
+          await subject.first().scrollIntoViewIfNeeded();
+          for (const theme of themes) {
+            await showIn(page, theme);
+            await visit(
+              page,
+              { name: `${title}-${name}`, subject: subject.first(), long: !!length },
+              theme,
+            );
+          }
+          // The next scene starts in the theme that is showing.
+          themes.reverse();
         }
-        // The next scene starts in the theme that is showing.
-        themes.reverse();
-      }
-      await tour({ app, page, t, ui, watchdog, sample, scene });
-    });
+        await tour({ app, page, t, ui, watchdog, sample, scene });
+      },
+    );
   }
 }
