@@ -26,6 +26,7 @@ export function AppText({
   const styles = useStyles();
   return (
     <Text
+      lineBreakStrategyIOS="hangul-word"
       {...rest}
       style={[
         styles[variant],

@@ -29,7 +29,7 @@ export function Dialog({ title, text, onClose, children }: Props) {
         >
           <Stack gap="lg" style={styles.panel}>
             <Stack gap="xs">
-              <AppText variant="title" role="heading">
+              <AppText variant="subtitle" role="heading">
                 {title}
               </AppText>
               {!!text && <AppText muted>{text}</AppText>}

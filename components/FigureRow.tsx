@@ -15,6 +15,9 @@ import { Marked } from './Marked';
 import { Thumbnail } from './Thumbnail';
 import { Touchable } from './Touchable';
 
+/** In characters. A longer amount would squeeze the name, so it goes underneath. */
+const LONGEST_VALUE_BESIDE = 10;
+
 interface Props {
   figure: FigureSummary;
   selected?: boolean;
@@ -28,15 +31,8 @@ export const FigureRow = memo(function FigureRow({ figure, selected, testID, onO
   const format = useFormat();
   const { largeText } = useLayout();
   const line = figureLine(figure);
-  const lines = largeText ? undefined : 3;
-  const worth = (
-    <Text style={[styles.value, !largeText && styles.trailing]}>
-      {figure.currentValue && format.money(figure.currentValue) + (figure.condition ? '\n' : '')}
-      {figure.condition && (
-        <Text style={styles.metadata}>{t(`condition.${figure.condition}`)}</Text>
-      )}
-    </Text>
-  );
+  const value = figure.currentValue ? format.money(figure.currentValue) : '';
+  const stacked = largeText || value.length > LONGEST_VALUE_BESIDE;
 
   return (
     <Touchable
@@ -47,18 +43,26 @@ export const FigureRow = memo(function FigureRow({ figure, selected, testID, onO
     >
       <Thumbnail figure={figure} side={60} />
       <View style={styles.body}>
-        <Text numberOfLines={lines} style={styles.name}>
-          <Marked text={figure.name} />
-        </Text>
-        {line !== '' && (
-          <Text numberOfLines={lines} style={styles.metadata}>
-            <Marked text={line} />
+        <View style={!stacked && styles.beside}>
+          <View style={!stacked && styles.words}>
+            <Text style={styles.name}>
+              <Marked text={figure.name} />
+            </Text>
+            {line !== '' && (
+              <Text style={styles.metadata}>
+                <Marked text={line} />
+              </Text>
+            )}
+          </View>
+          <Text style={[styles.value, !stacked && styles.trailing]}>
+            {value && figure.condition ? value.concat('\n') : value}
+            {figure.condition && (
+              <Text style={styles.metadata}>{t(`condition.${figure.condition}`)}</Text>
+            )}
           </Text>
-        )}
-        {largeText && worth}
+        </View>
         <Badges size={figure.size} variants={figure.variants} />
       </View>
-      {!largeText && worth}
     </Touchable>
   );
 });
@@ -67,8 +71,10 @@ const useStyles = themedStyles((colors) => ({
   row: { flexDirection: 'row', gap: SPACE.md, paddingHorizontal: SPACE.lg, paddingVertical: 10 },
   selected: { backgroundColor: colors.green.tint },
   body: { flex: 1, justifyContent: 'center' },
+  beside: { flexDirection: 'row', gap: SPACE.sm },
+  words: { flex: 1 },
   name: { ...TYPE.heading, color: colors.text },
   metadata: { ...TYPE.small, color: colors.muted },
-  value: { ...TYPE.heading, flexShrink: 0, color: colors.text, fontVariant: ['tabular-nums'] },
+  value: { ...TYPE.heading, color: colors.text, fontVariant: ['tabular-nums'] },
   trailing: { textAlign: 'right' },
 }));

@@ -91,5 +91,5 @@ function SeriesSuggestions({
 }
 
 const styles = StyleSheet.create({
-  strip: { marginVertical: -SPACE.md, marginHorizontal: -SPACE.lg },
+  strip: { marginTop: -SPACE.md, marginBottom: -SPACE.sm, marginHorizontal: -SPACE.lg },
 });
