@@ -2,6 +2,9 @@
 import { GOLEM, JUMBO_RANGER, OWL, RANGER, THREE, THREE_BY_VALUE } from './support/records';
 import { expect, test } from './support/test';
 
+const robots = (length) =>
+  Array.from({ length }, (_, at) => ({ name: `Robot ${at}`, currentValue: `${at}.00` }));
+
 test('the owned answer counts copies, and says what is not owned', async ({ app, ui }) => {
   await app.open([...THREE, RANGER, JUMBO_RANGER, { ...OWL, size: null }]);
   const answer = ui.id('owned-answer');
@@ -112,15 +115,31 @@ test('a restart remembers the sort and resets the filters', async ({ app, page, 
 });
 
 test('a search from far down a long list starts at its top', async ({ app, page, ui }) => {
-  await app.open(
-    Array.from({ length: 200 }, (_, at) => ({ name: `Robot ${at}`, currentValue: `${at}.00` })),
-  );
+  await app.open(robots(200));
   const top = ui.id('figure-row').filter({ hasText: 'Robot 199' });
   await top.hover();
   await page.mouse.wheel(0, 5000);
   await expect(top).toBeHidden();
   await app.search('robot');
   await expect(top).toBeInViewport();
+});
+
+test('a covered list of 2,000 figures still draws only a screenful', async ({ app, page, ui }) => {
+  const expectFewRows = async () =>
+    expect(await page.getByTestId('figure-row').count()).toBeLessThan(60);
+  await app.open(robots(2000));
+  await app.startEditing('Robot 1999');
+  await app.fill({ notes: 'Edited over the list' });
+  await app.save();
+  await expectFewRows();
+
+  await app.backToList();
+  await app.goTo('Statistics');
+  await expect(ui.id('total-count')).toContainText('2,000');
+  await expectFewRows();
+  await app.goTo('Collection');
+  await expect(ui.text('Robot 1999')).toBeInViewport();
+  await expectFewRows();
 });
 
 test('a key that lands while rows are being measured breaks nothing', async ({ app, ui }) => {

@@ -7,6 +7,7 @@ test.beforeEach(async ({ app, page }) => {
   await page.emulateMedia({ reducedMotion: 'no-preference' });
   await app.open([{ ...RANGER, photos: 3 }]);
   await app.openFigure(RANGER.name);
+  await page.getByLabel('View photo 1').hover();
 });
 
 test('swipes and buttons turn the photos, and the carousel follows', async ({ app, page, ui }) => {

@@ -7,6 +7,7 @@ export interface Point {
 }
 
 const STEPS = 10;
+const STEP_SECONDS = 0.016;
 
 export async function boxOf(locator: Locator) {
   const box = await locator.boundingBox();
@@ -20,11 +21,14 @@ export const shifted = ({ x, y }: Point, right: number): Point => ({ x: x + righ
 export async function fingersOn(page: Page) {
   const session = await page.context().newCDPSession(page);
   let held: Point[] = [];
+  // Each event states its own time, so that a swipe has the same speed on a slow machine.
+  let timestamp = 0;
 
   async function send(type: 'touchStart' | 'touchMove' | 'touchEnd', points: Point[]) {
     held = points;
+    timestamp = Math.max(timestamp + STEP_SECONDS, type === 'touchStart' ? Date.now() / 1000 : 0);
     const touchPoints = points.map((point, id) => ({ ...point, id }));
-    await session.send('Input.dispatchTouchEvent', { type, touchPoints });
+    await session.send('Input.dispatchTouchEvent', { type, touchPoints, timestamp });
   }
   const press = (...points: Point[]) => send('touchStart', points);
   const lift = () => send('touchEnd', []);
