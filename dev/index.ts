@@ -9,7 +9,7 @@ import { withSample } from './sample/withSample';
 import { createStage } from './stage';
 import { createBlobStore } from './standIns/blobStore';
 import { setDiskFull } from './standIns/files';
-import { hideCoveredTabs } from './standIns/screens';
+import { hideCoveredScreens } from './standIns/screens';
 
 declare global {
   interface Window {
@@ -47,5 +47,5 @@ window.figshelf = {
   sql: async (statements) => (await services.openDatabase()).execAsync(statements),
 };
 
-hideCoveredTabs();
+hideCoveredScreens();
 registerRootComponent(Stage);

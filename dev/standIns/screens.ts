@@ -1,8 +1,12 @@
-// Stands in for a phone's native screens, which hide a covered tab but keep its layout. Their
-// browser version uses `display: none`, under which the list measures no row and so draws them all.
+// Stands in for a phone's native screens, which hide what is covered but keep its layout. In a
+// browser a covered tab stays focusable, and a covered card gets `display: none`, under which the
+// list measures every row as empty and so draws them all.
 
-export function hideCoveredTabs() {
+export function hideCoveredScreens() {
   const sheet = new CSSStyleSheet();
-  sheet.replaceSync('div[style*="z-index: -1"] > [aria-hidden="true"] { visibility: hidden }');
+  sheet.replaceSync(`
+    div[style*="z-index: -1"] > [aria-hidden="true"] { visibility: hidden }
+    div[hidden][style*="display: none"] { display: flex !important; visibility: hidden }
+  `);
   document.adoptedStyleSheets.push(sheet);
 }
