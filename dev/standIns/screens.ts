@@ -6,7 +6,7 @@ export function hideCoveredScreens() {
   const sheet = new CSSStyleSheet();
   sheet.replaceSync(`
     div[style*="z-index: -1"] > [aria-hidden="true"] { visibility: hidden }
-    div[hidden][style*="display: none"] { display: flex !important; visibility: hidden }
+    div[style*="display: none"]:has(> [aria-hidden="true"]) { display: flex !important }
   `);
   document.adoptedStyleSheets.push(sheet);
 }
