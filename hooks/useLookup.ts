@@ -1,8 +1,8 @@
-// Answers the search box from the in-memory shelf, and readies closest matches while it is idle.
+// Answers the search box from the in-memory shelf, and readies its indexes in idle time.
 import { useEffect, useMemo } from 'react';
 
 import { closestMatches, warmClosest } from '../inventory/search/closest';
-import type { Filters } from '../inventory/search/filters';
+import { type Filters, NO_FILTERS } from '../inventory/search/filters';
 import { lookUp } from '../inventory/search/lookup';
 import { useShelf } from './useCollection';
 import { useSettings } from './useSettings';
@@ -17,6 +17,14 @@ export function useLookup(query: string, filters: Filters) {
     });
     return () => cancelIdleCallback(pending);
   }, [shelf]);
+
+  // Any search prepares the scan for this order, which the collector's first key then finds ready.
+  useEffect(() => {
+    const pending = requestIdleCallback(() =>
+      lookUp(shelf, { query: 'a', filters: NO_FILTERS, sort }),
+    );
+    return () => cancelIdleCallback(pending);
+  }, [shelf, sort]);
 
   return useMemo(() => {
     const found = lookUp(shelf, { query, filters, sort });
