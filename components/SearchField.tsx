@@ -1,5 +1,5 @@
 // A search box with a button that clears it.
-import { type Ref, useImperativeHandle, useRef, useState } from 'react';
+import { memo, type Ref, useImperativeHandle, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -22,7 +22,7 @@ interface Props {
   ref?: Ref<SearchHandle>;
 }
 
-export function SearchField({ label, onChangeText, testID, ref }: Props) {
+export const SearchField = memo(function SearchField({ label, onChangeText, testID, ref }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const colors = useColors();
@@ -68,7 +68,7 @@ export function SearchField({ label, onChangeText, testID, ref }: Props) {
       )}
     </View>
   );
-}
+});
 
 const useStyles = themedStyles((colors) => ({
   box: {

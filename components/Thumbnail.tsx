@@ -25,6 +25,8 @@ function viewBoxFor(size: Size | null): string {
   return `${(MOTIF.width - side) / 2} ${top} ${side} ${side}`;
 }
 
+const SILHOUETTE = MOTIF.body + MOTIF.head + MOTIF.eyes;
+
 export const Thumbnail = memo(function Thumbnail({
   figure,
   side,
@@ -39,8 +41,7 @@ export const Thumbnail = memo(function Thumbnail({
         <PhotoImage small path={figure.coverPath} />
       ) : (
         <Svg width={side} height={side} viewBox={viewBoxFor(figure.size)}>
-          <Path d={MOTIF.body + MOTIF.head} fill={mid} />
-          <Path d={MOTIF.eyes} fill={tint} />
+          <Path d={SILHOUETTE} fill={mid} />
         </Svg>
       )}
     </View>

@@ -8,7 +8,8 @@ export const MOTIF = {
   body:
     'M24 53h16a7 7 0 0 1 7 7v20a7 7 0 0 1-1.5 4.3V96a4 4 0 0 1-4 4h-3.5a4 4 0 0 1-4-4v-9h-4v9a4 4 0 0 1-4 4h-3.5a4 4 0 0 1-4-4V84.3A7 7 0 0 1 17 80V60a7 7 0 0 1 7-7z' +
     'M7 63a4.25 4.25 0 0 1 8.5 0v12A4.25 4.25 0 0 1 7 75zM48.5 63a4.25 4.25 0 0 1 8.5 0v12a4.25 4.25 0 0 1-8.5 0z',
-  eyes: 'M18 28a3.25 3.25 0 0 1 6.5 0v6a3.25 3.25 0 0 1-6.5 0zM39.5 28a3.25 3.25 0 0 1 6.5 0v6a3.25 3.25 0 0 1-6.5 0z',
+  // Drawn anticlockwise, so that in one path with the head they are holes.
+  eyes: 'M18 28v6a3.25 3.25 0 0 0 6.5 0v-6a3.25 3.25 0 0 0-6.5 0zM39.5 28v6a3.25 3.25 0 0 0 6.5 0v-6a3.25 3.25 0 0 0-6.5 0z',
 };
 
 /** Height as a share of Jumbo's: 4, 6 and 10 inches. */
