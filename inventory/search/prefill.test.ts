@@ -2,9 +2,15 @@
 import { expect, test } from '@jest/globals';
 
 import { aShelf, lookUpIn } from '../../test/figures';
+import { PRESET_ID } from '../presets';
 import { fieldsFromQuery } from './prefill';
 
-const OWL = { name: 'Snow Owl', series: 'Night Watch', itemNumber: '07' };
+const OWL = {
+  name: 'Snow Owl',
+  series: 'Night Watch',
+  itemNumber: '07',
+  categoryId: PRESET_ID.GAMES,
+};
 const shelf = aShelf({ ...OWL, size: 'STANDARD' });
 const fieldsFor = (query) => fieldsFromQuery(query, lookUpIn(shelf, query).answer);
 

@@ -28,6 +28,7 @@ function fieldsFromAnswer(query: string, answer: OwnedAnswer): Partial<FigureFie
   return {
     name,
     series,
+    categoryId: answer.copies[0]?.categoryId,
     itemNumber: itemNumber ?? null,
     size: answer.askedSize,
     variants: answer.askedVariants,
