@@ -1,5 +1,5 @@
 // Importing a spreadsheet through its preview, and exporting one.
-import { REFUSE_WRITES } from './support/faults';
+import { REFUSE_WRITES, stallFileReads } from './support/faults';
 import { sampleSpreadsheet, spreadsheet } from './support/files';
 import { GOLEM, RANGER } from './support/records';
 import { expect, test } from './support/test';
@@ -122,4 +122,19 @@ test('an export imported into an empty app gives the same figures', async ({ app
   await app.pickSpreadsheet(exported);
   await app.tap('Add 3 figures');
   expect(await readFigures()).toEqual(before);
+});
+
+test('Cancel while a file is being read leads to no preview and no error', async ({
+  app,
+  page,
+  ui,
+}) => {
+  await app.open();
+  const resume = await stallFileReads(page);
+  await app.pickSpreadsheet(sampleSpreadsheet('clean.csv'));
+  await expect(ui.dialog('Reading the file…')).toBeVisible();
+  await app.confirm('Cancel');
+  await resume();
+  await expect(ui.dialog()).toBeHidden();
+  await expect(ui.heading('No figures yet')).toBeVisible();
 });
