@@ -3,14 +3,18 @@ import { checkpoint, type Task } from './task';
 
 const ITEMS_PER_STEP = 1000;
 
-export async function inSteps<Item>(
+export async function inBatches<Item>(
   items: readonly Item[],
   task: Task,
-  visit: (item: Item) => void,
+  visit: (batch: Item[]) => Promise<void> | void,
 ): Promise<void> {
   for (let start = 0; start < items.length; start += ITEMS_PER_STEP) {
-    const step = items.slice(start, start + ITEMS_PER_STEP);
-    step.forEach(visit);
-    await checkpoint(task, (start + step.length) / items.length);
+    const batch = items.slice(start, start + ITEMS_PER_STEP);
+    await visit(batch);
+    await checkpoint(task, (start + batch.length) / items.length);
   }
+}
+
+export function inSteps<Item>(items: readonly Item[], task: Task, visit: (item: Item) => void) {
+  return inBatches(items, task, (batch) => batch.forEach(visit));
 }

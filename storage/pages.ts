@@ -1,4 +1,4 @@
-// Splits long reads and writes into pages, so that no text is huge and the screen can draw.
+// Splits long reads into pages, so that no text is huge and the screen can draw.
 import type { Figure } from '../inventory/figure';
 import { checkpoint, type Task } from '../inventory/task';
 import type { HistoryPoint } from '../inventory/timeline';
@@ -56,16 +56,4 @@ export async function eachHistoryPage(
     }
     await checkpoint(task, done < total ? done / total : 1);
   } while (points.length >= POINTS_PER_PAGE);
-}
-
-export async function inBatches<Row>(
-  rows: readonly Row[],
-  task: Task,
-  write: (batch: Row[]) => Promise<void>,
-): Promise<void> {
-  for (let start = 0; start < rows.length; start += FIGURES_PER_PAGE) {
-    const batch = rows.slice(start, start + FIGURES_PER_PAGE);
-    await write(batch);
-    await checkpoint(task, (start + batch.length) / rows.length);
-  }
 }

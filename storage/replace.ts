@@ -1,10 +1,10 @@
 // Puts other records in the place of the whole collection.
 import type { Category, Figure, FigureKeys, Photo, ValueEntry } from '../inventory/figure';
+import { inBatches } from '../inventory/steps';
 import { checkpoint, partOf, type Task } from '../inventory/task';
 import { categoryFinder } from './categories';
 import type { Context } from './context';
 import { storedFigure } from './figures';
-import { inBatches } from './pages';
 import type { Settings } from './settings';
 import { finishPendingWork } from './pendingWork';
 

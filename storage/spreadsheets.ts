@@ -6,12 +6,13 @@ import { startOfDay } from '../inventory/dates';
 import type { Category, PlainDate, Timestamp, ValueEntry } from '../inventory/figure';
 import type { ImportPlan } from '../inventory/spreadsheet/plan';
 import { writeSheet } from '../inventory/spreadsheet/write';
+import { inBatches } from '../inventory/steps';
 import { partOf, type Task } from '../inventory/task';
 import type { Language } from '../inventory/vocabulary';
 import { categoryFinder, nextCategory } from './categories';
 import type { Context } from './context';
 import { storedFigure } from './figures';
-import { eachFigurePage, eachHistoryPage, inBatches } from './pages';
+import { eachFigurePage, eachHistoryPage } from './pages';
 import type { StoredFigure, Writer } from './repository';
 import { nextExportPath, removeTemporary } from './transferFiles';
 
