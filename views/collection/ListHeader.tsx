@@ -27,7 +27,7 @@ export function ListHeader({ lookup, onShowHidden }: { lookup: Lookup; onShowHid
   return (
     <View style={styles.header}>
       {lookup.answer && <OwnedCard answer={lookup.answer} />}
-      {lookup.hasQuery && lookup.hiddenByFilters > 0 && (
+      {lookup.hiddenByFilters > 0 && (
         <Button
           icon="eye-outline"
           label={t('collection.hidden', { count: lookup.hiddenByFilters })}
